@@ -1,0 +1,1 @@
+module.exports = { projects: ['<rootDir>/test/unit', '<rootDir>/test/ios'] };
