@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { uploadFieldsSchema } from '../files';
+import { idParamsSchema, idSchema } from '../ids';
+import type { Route } from '../route';
+
+const fileKeySchema = z.object({ fileKey: idSchema });
+
+export const fileRoutes = {
+  uploadFile: {
+    method: 'post',
+    path: '/items/:id/files',
+    summary: 'Add a photo or a document to an item',
+    params: idParamsSchema,
+    body: uploadFieldsSchema,
+    isMultipart: true,
+    response: fileKeySchema,
+  },
+  deleteFile: {
+    method: 'delete',
+    path: '/items/:id/files/:fileKey',
+    summary: 'Erase a photo or a document',
+    params: idParamsSchema.extend(fileKeySchema.shape),
+  },
+  setCoverPhoto: {
+    method: 'put',
+    path: '/items/:id/cover',
+    summary: "Move a photo to the front of an item's photos",
+    params: idParamsSchema,
+    body: fileKeySchema,
+  },
+  downloadFile: {
+    method: 'get',
+    path: '/files/:fileKey',
+    summary: 'Download a photo or a document',
+    params: fileKeySchema,
+    responseMime: '*/*',
+  },
+  downloadThumbnail: {
+    method: 'get',
+    path: '/files/:fileKey/thumbnail',
+    summary: "Download a photo's thumbnail",
+    params: fileKeySchema,
+    responseMime: 'image/jpeg',
+  },
+} as const satisfies Record<string, Route>;
