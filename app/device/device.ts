@@ -1,0 +1,20 @@
+import type { Camera } from './camera';
+import type { FilePicker } from './file-picker';
+import type { FileStorage } from './file-storage';
+import type { KeyValueStorage } from './key-value-storage';
+import type { PdfService } from './pdf-service';
+import type { NoticeSource, PushService } from './push-service';
+import type { ShareSheet } from './share-sheet';
+import type { TokenStorage } from './token-storage';
+
+/** Everything that the app needs from the platform. The entry point supplies it. */
+export interface Device {
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  files: FileStorage;
+  filePicker: FilePicker;
+  camera: Camera;
+  pdf: PdfService;
+  shareSheet: ShareSheet;
+  createPushService(noticeSource: NoticeSource): PushService;
+}
