@@ -1,0 +1,22 @@
+import type { Device } from '../../app/device/device';
+import { camera } from './camera';
+import { filePicker } from './file-picker';
+import { fileStorage } from './file-storage';
+import { loadKeyValueStorage } from './key-value-storage';
+import { pdfService } from './pdf-service';
+import { createPushService } from './push-service';
+import { shareSheet } from './share-sheet';
+import { tokenStorage } from './token-storage';
+
+export async function createBrowserDevice(): Promise<Device> {
+  return {
+    storage: await loadKeyValueStorage(),
+    tokenStorage,
+    files: fileStorage,
+    filePicker,
+    camera,
+    pdf: pdfService,
+    shareSheet,
+    createPushService,
+  };
+}
