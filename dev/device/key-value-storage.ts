@@ -47,7 +47,7 @@ export async function loadKeyValueStorage(): Promise<KeyValueStorage> {
   }
 
   // A reload aborts running transactions. Their writes are saved synchronously
-  // to localStorage, and replayed by the next page load.
+  // to localStorage, which holds 5 MB, and replayed by the next page load.
   addEventListener('pagehide', () => {
     localStorage.setItem(
       JOURNAL_KEY,

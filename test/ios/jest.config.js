@@ -1,0 +1,25 @@
+// Packages that are published as ES modules, Flow or TypeScript.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@formatjs',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'nanoid',
+  'react-native',
+  'uuid',
+];
+
+module.exports = {
+  displayName: 'ios',
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  rootDir: '../..',
+  roots: ['<rootDir>/test/ios'],
+  setupFilesAfterEnv: ['<rootDir>/test/ios/setup.ts'],
+  clearMocks: true,
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+  ],
+};
