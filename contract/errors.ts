@@ -82,7 +82,6 @@ export const ERRORS = {
   // Flags and checks
   alreadyFlagged: [409, 'This item has already been reported.'],
   flagClosed: [409, 'This report has ended.'],
-  flagTakenDown: [403, 'A moderator took down the report of this item.'],
   ownFlag: [409, 'This is your own report.'],
   tooManyChecks: [429, 'Too many checks, try later.'],
   tooManyFlags: [429, 'Too many items reported, try later.'],

@@ -36,3 +36,11 @@ export const uploadFieldsSchema = z.discriminatedUnion('kind', [
   documentFieldsSchema.extend({ id: idSchema, kind: z.literal('document') }),
 ]);
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
+
+export const PDF_MIME = 'application/pdf';
+export const JPEG_MIME = 'image/jpeg';
+
+/** The server stores every image as JPEG, so there are only two extensions. */
+export function getFileExtension(mime: string): 'pdf' | 'jpg' {
+  return mime === PDF_MIME ? 'pdf' : 'jpg';
+}

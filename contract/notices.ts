@@ -8,6 +8,7 @@ export const NOTICE_KINDS = [
   'loanDue',
   'warrantyExpiring',
   'serialChecked',
+  'flagTakenDown',
 ] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { storableStringSchema } from './text';
 
-export const cursorSchema = storableStringSchema.max(200);
+const cursorSchema = z.string().regex(/^\d{1,15}$/);
 
 export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 

@@ -5,7 +5,7 @@ import { itemFieldsSchema } from '../item-fields';
 import { deletedItemSchema, itemSchema } from '../items';
 import { kitChangesSchema } from '../kits';
 import { loanFieldsSchema } from '../loans';
-import { cursorSchema, pageQuerySchema, pageSchema } from '../pagination';
+import { pageQuerySchema, pageSchema } from '../pagination';
 import type { Route } from '../route';
 import { serviceFieldsSchema } from '../services';
 import { syncPageSchema } from '../sync';
@@ -17,7 +17,7 @@ export const itemRoutes = {
     method: 'get',
     path: '/sync',
     summary: 'Page through the items, removals and kits newer than a cursor',
-    query: z.object({ since: cursorSchema.optional() }),
+    query: z.object({ since: z.string().optional() }),
     response: syncPageSchema,
   },
   saveItem: {

@@ -1,0 +1,73 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { type UserRow, users } from '../accounts/tables';
+import type { UserContext } from '../context';
+import type { Queryable } from '../db/connection';
+import { cachePreparedQuery } from '../db/prepared-query';
+import { runIdempotently, type Transaction } from '../db/transaction';
+import type { Timestamp } from '../time';
+import { hashValue } from './hashing';
+import { sessions } from './tables';
+
+const TOKEN_BYTES = 32;
+
+const getSessionQuery = cachePreparedQuery(db =>
+  db
+    .select({ sessionId: sessions.id, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session'),
+);
+
+export async function findSession(
+  db: Queryable,
+  token: string,
+): Promise<{ sessionId: string; user: UserRow } | null> {
+  const [session] = await getSessionQuery(db).execute({
+    tokenHash: hashValue(token),
+  });
+  return session ?? null;
+}
+
+/** Returns the token, which is stored only as a hash. */
+export async function createSession(
+  db: Queryable,
+  userId: string,
+  now: Timestamp,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashValue(token), userId, createdAt: now });
+  return token;
+}
+
+export async function revokeSessions(
+  tx: Transaction,
+  ...conditions: [SQL, ...SQL[]]
+): Promise<void> {
+  const revoked = await tx.db
+    .delete(sessions)
+    .where(and(...conditions))
+    .returning({ id: sessions.id });
+  for (const { id } of revoked) {
+    tx.runAfterCommit(({ live }) => live.disconnectSession(id));
+  }
+}
+
+export function signOut(context: UserContext): Promise<void> {
+  return runIdempotently(context, tx =>
+    revokeSessions(tx, eq(sessions.id, context.sessionId)),
+  );
+}
+
+export function signOutOtherDevices(context: UserContext): Promise<void> {
+  return runIdempotently(context, tx =>
+    revokeSessions(
+      tx,
+      eq(sessions.userId, context.user.id),
+      ne(sessions.id, context.sessionId),
+    ),
+  );
+}

@@ -1,0 +1,63 @@
+import type { CheckResult } from '@kitwarden/contract/flags';
+import { getSimilarityKey } from '@kitwarden/contract/serials';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { omit, partition } from 'es-toolkit';
+import { assertNotSuspended } from '../accounts/profile';
+import type { UserContext } from '../context';
+import { cachePreparedQuery } from '../db/prepared-query';
+import { enforceRateLimit } from '../rate-limits/rate-limiter';
+import { recordFlagChecks } from './flag-activity';
+import { flagIndex } from './tables';
+
+const MAX_RESULTS = 200;
+
+// Equal serials share a similarity key too, so one index scan finds both kinds.
+// They sort first, so the limit can never turn "Flagged" into "Not flagged".
+const getLookupQuery = cachePreparedQuery(db =>
+  db
+    .select(omit(getTableColumns(flagIndex), ['similarityKey']))
+    .from(flagIndex)
+    .where(eq(flagIndex.similarityKey, sql.placeholder('similarityKey')))
+    .orderBy(
+      desc(eq(flagIndex.serialNorm, sql.placeholder('serialNorm'))),
+      desc(
+        sql`${flagIndex.manufacturerNorm} = nullif(${sql.placeholder('manufacturerNorm')}, '') is true`,
+      ),
+      desc(flagIndex.date),
+    )
+    .limit(MAX_RESULTS)
+    .prepare('find_flags_by_similarity_key'),
+);
+
+/** Both values of `query` are already normalised. */
+export async function checkSerial(
+  context: UserContext,
+  query: { serialNorm: string; manufacturerNorm: string },
+): Promise<CheckResult> {
+  const { db, clock, user } = context;
+  assertNotSuspended(user);
+  await enforceRateLimit(db, 'checks', user.id, clock.getNow());
+
+  const entries = await getLookupQuery(db).execute({
+    ...query,
+    similarityKey: getSimilarityKey(query.serialNorm),
+  });
+  const publicFlags = entries.map(({ manufacturerNorm, ...entry }) => ({
+    ...entry,
+    manufacturerDiffers:
+      manufacturerNorm !== '' &&
+      query.manufacturerNorm !== '' &&
+      manufacturerNorm !== query.manufacturerNorm,
+  }));
+  const [matches, similar] = partition(
+    publicFlags,
+    flag => flag.serialNorm === query.serialNorm,
+  );
+  if (matches.length > 0) {
+    await recordFlagChecks(
+      context,
+      matches.map(match => match.flagId),
+    );
+  }
+  return { flagged: matches.length > 0, matches, similar };
+}

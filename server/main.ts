@@ -1,0 +1,31 @@
+import { once } from 'node:events';
+import { startHttpServer } from './http/http-server';
+import { startWorker } from './jobs/worker';
+import { createLogger } from './logger';
+import { closeContext, openContext } from './open-context';
+import { parseSettings } from './settings';
+import { systemClock } from './time';
+
+const logger = createLogger('info');
+
+async function runServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  const context = await openContext({ settings, clock: systemClock, logger });
+  const stopSignal = Promise.race([
+    once(process, 'SIGTERM'),
+    once(process, 'SIGINT'),
+  ]);
+  const worker = await startWorker(context);
+  const httpServer = await startHttpServer(context);
+  logger.info({ port: httpServer.port }, 'listening');
+
+  await stopSignal;
+  logger.info('stopping');
+  await Promise.all([httpServer.stop(), worker.stop()]);
+  await closeContext(context);
+}
+
+runServer().catch((error: unknown) => {
+  logger.fatal({ error }, 'server failed');
+  process.exit(1);
+});
