@@ -1,10 +1,6 @@
-import type { HostInstance } from 'react-native';
 import type { LocalFile } from './file-storage';
 
 export interface ShareSheet {
-  /**
-   * Offers each file under its `name`, and resolves when the sheet closes, also
-   * on cancel. On an iPad the sheet is a popover that points at `anchor`.
-   */
-  shareFiles(files: LocalFile[], anchor: HostInstance | null): Promise<void>;
+  /** Offers each file under its `name`. Resolves when the sheet closes, also on cancel. */
+  shareFiles(files: LocalFile[]): Promise<void>;
 }
