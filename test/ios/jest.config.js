@@ -19,6 +19,7 @@ module.exports = {
   roots: ['<rootDir>/test/ios'],
   setupFilesAfterEnv: ['<rootDir>/test/ios/setup.ts'],
   clearMocks: true,
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
   ],

@@ -26,4 +26,7 @@ Object.assign(NativeModules, {
 // MMKV keeps its data in memory under Jest, but still imports Nitro.
 jest.mock('react-native-nitro-modules', () => ({}));
 
+// Without this hook, the random values polyfill assumes a remote debugger.
+Object.assign(globalThis, { nativeCallSyncHook: jest.fn() });
+
 afterEach(removeAppContainer);

@@ -11,7 +11,7 @@ function shareNamedFiles(...names: string[]) {
     writeStoredFile(path, `content ${index}`);
     return { path, name, mime: 'application/pdf' };
   });
-  return shareSheet.shareFiles(files, null);
+  return shareSheet.shareFiles(files);
 }
 
 function getSharedPaths(): string[] {

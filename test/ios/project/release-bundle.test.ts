@@ -53,11 +53,11 @@ beforeAll(() => {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--sourcemap-sources-root=${ROOT_DIRECTORY}`,
   ]);
-  sourcePaths = JSON.parse(
-    fs.readFileSync(`${bundlePath}.map`, 'utf8'),
-  ).sources;
+  const sourceMap = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
+  sourcePaths = sourceMap.sources.map((absolutePath: string) =>
+    path.relative(ROOT_DIRECTORY, absolutePath),
+  );
 });
 
 afterAll(() => fs.rmSync(outputDirectory, { recursive: true }));
@@ -88,7 +88,7 @@ test('compiles to Hermes bytecode', () => {
 
   execFileSync(HERMES_COMPILER, [
     '-emit-binary',
-    '-O',
+    '-O0',
     '-w',
     `-out=${bytecodePath}`,
     bundlePath,
