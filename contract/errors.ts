@@ -121,6 +121,11 @@ export const ERRORS = {
     'This file is not saved as {{encoding}}. Choose the encoding that it was saved in.',
   ],
   unclosedQuote: [422, 'A quotation mark in row {{row}} is never closed.'],
+  invalidRows: [422, 'Some rows have errors. Fix them, or leave them out.'],
+  spreadsheetTooLarge: [
+    413,
+    'This spreadsheet is too large to read. Copy the gear into a new file and import that.',
+  ],
   noRows: [422, 'The file has no rows to import.'],
   unreadablePhoto: [415, 'This file is not a JPEG, HEIC or RAW photo.'],
   truncatedPhoto: [
