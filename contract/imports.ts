@@ -81,6 +81,7 @@ export type ImportFields = z.infer<typeof importFieldsSchema>;
  */
 export const IMPORT_PROBLEMS = {
   // Errors
+  missingName: 'This row has no name, manufacturer or model.',
   missingSerial: 'This row has no serial. It can be given an own number.',
   damagedSerial:
     'A spreadsheet took this serial for a number and lost digits. Format the column as text, then type the serial again.',

@@ -1,0 +1,265 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { importRoutes } from '@kitwarden/contract/routes/imports';
+import { range } from 'es-toolkit';
+import { ZipFile } from 'yazl';
+import { createPdf } from '../../support/gear';
+import { expect, test } from '../../support/server-fixtures';
+import {
+  appendSheetXml,
+  createColumnCsv,
+  createXlsx,
+  importFile,
+  listFieldValues,
+  listProblemCodes,
+  previewImport,
+  sendPreview,
+} from '../../support/spreadsheets';
+
+const CLEAN_CSV = 'Name,Serial\nFlash,FL2201\nLens,LN3302\n';
+const EQUIVALENT_FILES = {
+  'a byte-order mark': `\ufeff${CLEAN_CSV}`,
+  'CR line endings': CLEAN_CSV.replaceAll('\n', '\r'),
+  'mixed line endings': CLEAN_CSV.replace('\n', '\r\n'),
+  semicolons: CLEAN_CSV.replaceAll(',', ';'),
+  tabs: CLEAN_CSV.replaceAll(',', '\t'),
+  'padded cells': CLEAN_CSV.replaceAll(',', ' , '),
+  'empty rows': CLEAN_CSV.replaceAll('\n', '\n\n,\n'),
+  'a title': `Gear, insured\n\n${CLEAN_CSV.replaceAll(',', ';')}`,
+};
+
+for (const [difference, file] of Object.entries(EQUIVALENT_FILES)) {
+  test(`a CSV with ${difference} reads like a clean file`, async ({
+    owner,
+  }) => {
+    const { rows } = await previewImport(owner, file);
+
+    expect(rows).toMatchObject([
+      { item: { name: 'Flash', serials: ['FL2201'] }, problems: [] },
+      { item: { name: 'Lens', serials: ['LN3302'] }, problems: [] },
+    ]);
+  });
+}
+
+test('a decimal comma does not split a row with semicolons', async ({
+  owner,
+}) => {
+  const { columns, rows } = await owner.callRoute(importRoutes.previewImport, {
+    file: Buffer.from('Név;Sorozatszám;Ár\nVaku;FL-2201;89990,50'),
+  });
+
+  expect(columns).toEqual([
+    { index: 0, header: 'Név', sample: 'Vaku', target: 'name' },
+    { index: 1, header: 'Sorozatszám', sample: 'FL-2201', target: 'serials' },
+    { index: 2, header: 'Ár', sample: '89990,50', target: 'price' },
+  ]);
+  expect(rows[0].item.price).toBe('89990.50');
+});
+
+test('row numbers are those that a spreadsheet program shows', async ({
+  owner,
+}) => {
+  const preview = await previewImport(
+    owner,
+    'My list\n\nName,Notes\nFlash,"two\nlines"\n\nLens,',
+  );
+
+  expect(preview.headerRowNumber).toBe(3);
+  expect(preview.rows.map(row => row.rowNumber)).toEqual([4, 6]);
+});
+
+const ENCODED_FILES = [
+  [
+    'windows-1250',
+    Buffer.from('Name;Serial\nF\xe9nym\xe9r\xf5, t\xfb;A123', 'latin1'),
+    'Fénymérő, tű',
+  ],
+  [
+    'windows-1252',
+    Buffer.from('Name;Serial\nR\xf8de \x96 99 \x80;A123', 'latin1'),
+    'Røde – 99 €',
+  ],
+  [
+    'utf-16',
+    Buffer.from('\ufeffName\tSerial\nDerítő\tA123', 'utf16le'),
+    'Derítő',
+  ],
+];
+
+for (const [encoding, file, expectedName] of ENCODED_FILES) {
+  test(`a ${encoding} file is refused as UTF-8`, async ({ owner }) => {
+    const response = await sendPreview(owner, file);
+
+    expect(response).toBeApiError('wrongEncoding');
+    expect(response.body.values).toEqual({ encoding: 'UTF-8' });
+  });
+
+  test(`a ${encoding} file is read once that encoding is chosen`, async ({
+    owner,
+  }) => {
+    const preview = await previewImport(owner, file, { encoding });
+
+    expect(listFieldValues(preview, 'name')).toEqual([expectedName]);
+  });
+}
+
+test('UTF-16 without a byte-order mark is refused as UTF-8', async ({
+  owner,
+}) => {
+  const response = await sendPreview(owner, Buffer.from(CLEAN_CSV, 'utf16le'));
+
+  expect(response).toBeApiError('wrongEncoding');
+});
+
+test('an unclosed quote is refused with its row', async ({ owner }) => {
+  const response = await sendPreview(owner, `${CLEAN_CSV}"Bag,BG1\nMic,MC1`);
+
+  expect(response).toBeApiError('unclosedQuote');
+  expect(response.body.values).toEqual({ row: 4 });
+});
+
+test('a row with more cells than the header has an error', async ({
+  owner,
+}) => {
+  const preview = await previewImport(
+    owner,
+    'Name,Serial,Price EUR\nFlash,FL2201,1299,50',
+  );
+
+  expect(listProblemCodes(preview)).toEqual([['extraCells']]);
+});
+
+test('a file with only a header is refused', async ({ owner }) => {
+  expect(await sendPreview(owner, 'Name,Serial\n\n')).toBeApiError('noRows');
+});
+
+test('a PDF is refused', async ({ owner }) => {
+  expect(await sendPreview(owner, createPdf())).toBeApiError(
+    'unsupportedSpreadsheet',
+  );
+});
+
+test('options that are not JSON are refused', async ({ owner }) => {
+  const response = await owner.sendRequest(importRoutes.previewImport, {
+    body: { options: '{' },
+    file: Buffer.from(CLEAN_CSV),
+  });
+
+  expect(response).toBeApiError('invalidValue', 'options');
+});
+
+test('5,000 rows are imported', async ({ owner }) => {
+  const result = await importFile(owner, createColumnCsv('Notes', range(5000)));
+
+  expect(result).toEqual({ added: 5000, skipped: 0, invalid: 0 });
+});
+
+for (const rowCount of [5001, 200_000]) {
+  test(`a CSV of ${rowCount} rows is refused`, async ({ owner }) => {
+    const file = createColumnCsv('Notes', range(rowCount));
+
+    expect(await sendPreview(owner, file)).toBeApiError('tooManyRows');
+  });
+}
+
+test.describe('an .xlsx', () => {
+  const GEAR_ROWS = [
+    ['Name', 'Serial'],
+    ['Flash', 'FL2201'],
+  ];
+  const SHEETS = {
+    Cover: [['Studio inventory']],
+    Gear: GEAR_ROWS,
+    Sold: [
+      ['Name', 'Serial'],
+      ['Lens', 'LN3302'],
+    ],
+  };
+
+  test('is read from its first sheet with a header', async ({ owner }) => {
+    const preview = await previewImport(owner, await createXlsx(SHEETS));
+
+    expect(preview).toMatchObject({
+      sheetNames: ['Cover', 'Gear', 'Sold'],
+      sheetIndex: 1,
+      rows: [{ item: { name: 'Flash' } }],
+    });
+  });
+
+  test('is read from the chosen sheet', async ({ owner }) => {
+    const preview = await previewImport(owner, await createXlsx(SHEETS), {
+      sheetIndex: 2,
+    });
+
+    expect(listFieldValues(preview, 'name')).toEqual(['Lens']);
+  });
+
+  test('needs no question for its date and number cells', async ({ owner }) => {
+    const file = await createXlsx({
+      Gear: [
+        ['Name', 'Serial', 'Purchase date', 'Price (EUR)'],
+        ['Flash', 6114168, new Date('2024-01-02'), 1.299],
+        ['Lens', 6114169, null, 0.1 + 0.2],
+      ],
+    });
+
+    expect(await previewImport(owner, file)).toMatchObject({
+      questions: [],
+      rows: [
+        {
+          item: {
+            serials: ['6114168'],
+            purchaseDate: '2024-01-02',
+            price: '1.299',
+          },
+        },
+        { item: { price: '0.30' } },
+      ],
+    });
+  });
+
+  test('of 5,001 rows is refused', async ({ owner }) => {
+    const file = await createXlsx({
+      Gear: [...GEAR_ROWS, ...range(5000).map(index => ['Lens', index])],
+    });
+
+    expect(await sendPreview(owner, file)).toBeApiError('tooManyRows');
+  });
+
+  test('that is truncated is refused', async ({ owner }) => {
+    const file = await createXlsx({ Gear: GEAR_ROWS });
+
+    const response = await sendPreview(
+      owner,
+      file.subarray(0, file.length / 2),
+    );
+
+    expect(response).toBeApiError('unsupportedSpreadsheet');
+  });
+
+  test('with a value in the last possible cell is refused', async ({
+    owner,
+  }) => {
+    const file = appendSheetXml(
+      await createXlsx({ Gear: GEAR_ROWS }),
+      '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
+    );
+
+    expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
+  });
+
+  test('that inflates to 600 MB is refused', async ({ owner }) => {
+    const megabyte = Buffer.alloc(1024 * 1024, ' ');
+    const zip = new ZipFile();
+    zip.addReadStream(
+      Readable.from(Array(600).fill(megabyte)),
+      'xl/worksheets/sheet1.xml',
+      { compressionLevel: 1 },
+    );
+    zip.end();
+
+    const response = await sendPreview(owner, await buffer(zip.outputStream));
+
+    expect(response).toBeApiError('spreadsheetTooLarge');
+  });
+});
