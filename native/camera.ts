@@ -1,10 +1,8 @@
-import { Linking } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { Camera } from '../app/device/camera';
 import { CodeScanner } from './code-scanner';
 
 export const camera: Camera = {
   requestPermission: () => VisionCamera.requestCameraPermission(),
-  openSettings: () => Linking.openSettings(),
   CodeScanner,
 };

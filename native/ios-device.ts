@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import type { Device } from '../app/device/device';
 import { camera } from './camera';
 import { pickFile } from './document-picker';
@@ -21,6 +22,7 @@ export function createIosDevice(): Device {
     camera,
     pdf: { renderPdf, PdfViewer },
     shareSheet,
+    openSettings: () => Linking.openSettings(),
     createPushService: noticeSource =>
       createPushService(noticeSource, tapSource),
   };

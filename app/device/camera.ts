@@ -16,8 +16,7 @@ export interface CodeScannerProps {
 export interface Camera {
   /** Asks on first use, and resolves to whether access is granted. */
   requestPermission(): Promise<boolean>;
-  /** Opens the app's page in the system settings. */
-  openSettings(): Promise<void>;
+
   /** A viewfinder for QR codes and barcodes that fills its parent. */
   CodeScanner: ComponentType<CodeScannerProps>;
 }

@@ -16,5 +16,7 @@ export interface Device {
   camera: Camera;
   pdf: PdfService;
   shareSheet: ShareSheet;
+  /** Opens the app's page in the system settings, where permissions are changed. */
+  openSettings(): Promise<void>;
   createPushService(noticeSource: NoticeSource): PushService;
 }

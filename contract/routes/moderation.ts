@@ -4,9 +4,9 @@ import { MAX_LENGTH } from '../limits';
 import type { Route } from '../route';
 import { createTextSchema } from '../text';
 
-export const reportBodySchema = z.object({
-  reason: createTextSchema(MAX_LENGTH.reportReason).default(''),
-});
+export const reportReasonSchema = createTextSchema(MAX_LENGTH.reportReason);
+
+const reportBodySchema = z.object({ reason: reportReasonSchema.default('') });
 
 export const moderationRoutes = {
   reportThread: {

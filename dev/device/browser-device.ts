@@ -1,4 +1,5 @@
 import type { Device } from '../../app/device/device';
+import { showBanner } from './banner';
 import { camera } from './camera';
 import { filePicker } from './file-picker';
 import { fileStorage } from './file-storage';
@@ -17,6 +18,12 @@ export async function createBrowserDevice(): Promise<Device> {
     camera,
     pdf: pdfService,
     shareSheet,
+    // A page cannot open the browser's settings.
+    openSettings: async () =>
+      showBanner(
+        'Permissions',
+        'Change them in the site settings of your browser.',
+      ),
     createPushService,
   };
 }

@@ -1,5 +1,4 @@
 import type { Camera } from '../../app/device/camera';
-import { showBanner } from './banner';
 import { CodeScanner } from './code-scanner';
 
 export const camera: Camera = {
@@ -13,14 +12,6 @@ export const camera: Camera = {
       const { state } = await navigator.permissions.query({ name: 'camera' });
       return state !== 'denied';
     }
-  },
-
-  // A page cannot open the browser's settings.
-  async openSettings() {
-    showBanner(
-      'Camera access',
-      'Allow the camera in the site settings of your browser.',
-    );
   },
 
   CodeScanner,

@@ -1,7 +1,8 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { type Browser, chromium } from '@playwright/test';
-import { PDF_PAGE_POINTS } from '../../native/pdf-page';
+import { PDF_PAGE_POINTS } from '../native/pdf-page';
+import { findChromium } from './chromium';
 
 const POINTS_PER_INCH = 72;
 const MARGIN = `${PDF_PAGE_POINTS.margin / POINTS_PER_INCH}in`;
@@ -30,13 +31,13 @@ async function printHtml(browser: Browser, html: string): Promise<Buffer> {
 }
 
 /** Chromium is launched by the first request. */
-export function createPdfPrinter(chromiumPath: string): PdfPrinter {
+export function createPdfPrinter(): PdfPrinter {
   let browserPromise: Promise<Browser> | undefined;
 
   async function printRequestBody(request: IncomingMessage): Promise<Buffer> {
     const html = await text(request);
     browserPromise ??= chromium.launch({
-      executablePath: chromiumPath,
+      executablePath: findChromium(),
       // Playwright's handler would exit before the other dev servers stop.
       handleSIGINT: false,
     });

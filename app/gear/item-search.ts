@@ -1,0 +1,110 @@
+import type { Category } from '@kitwarden/contract/categories';
+import type { CalendarDate } from '@kitwarden/contract/dates';
+import type { Item } from '@kitwarden/contract/items';
+import { getSimilarityKey, normalizeSerial } from '@kitwarden/contract/serials';
+import type { ItemStatus } from '@kitwarden/contract/status';
+import { foldText } from '@kitwarden/contract/text';
+import { orderBy } from 'es-toolkit';
+import { type AttentionReason, needsAttention } from './attention';
+
+export const SORT_ORDERS = ['newest', 'name', 'purchaseDate', 'price'] as const;
+export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export interface ItemFilter {
+  query: string;
+  category: Category | null;
+  kitId: string | null;
+  status: ItemStatus | null;
+  attention: AttentionReason | null;
+}
+
+export const EMPTY_FILTER: ItemFilter = {
+  query: '',
+  category: null,
+  kitId: null,
+  status: null,
+  attention: null,
+};
+
+interface SearchEntry {
+  /** Starts with the name, so it is also the key for sorting by name. */
+  text: string;
+  similarityKeys: string[];
+}
+
+// Items are immutable, so each is folded once and not at every keystroke.
+const searchEntries = new WeakMap<Item, SearchEntry>();
+
+function getSearchEntry(item: Item): SearchEntry {
+  let entry = searchEntries.get(item);
+  if (!entry) {
+    entry = {
+      text: foldText(`${item.name}\n${item.manufacturer} ${item.model}`),
+      similarityKeys: item.serials.map(getSimilarityKey),
+    };
+    searchEntries.set(item, entry);
+  }
+  return entry;
+}
+
+function createQueryMatcher(query: string): (item: Item) => boolean {
+  const words = foldText(query).match(/\S+/g);
+  if (!words) {
+    return () => true;
+  }
+  const serialPart = normalizeSerial(query);
+  const similarityKey = getSimilarityKey(query);
+  return item => {
+    const { text, similarityKeys } = getSearchEntry(item);
+    return (
+      words.every(word => text.includes(word)) ||
+      (serialPart !== '' &&
+        item.serials.some(serial => serial.includes(serialPart))) ||
+      similarityKeys.includes(similarityKey)
+    );
+  };
+}
+
+export function filterItems(
+  items: readonly Item[],
+  filter: ItemFilter,
+  today: CalendarDate,
+): Item[] {
+  const { category, kitId, status, attention } = filter;
+  const matchesQuery = createQueryMatcher(filter.query);
+  return items.filter(
+    item =>
+      (category === null || item.category === category) &&
+      (kitId === null || item.kitIds.includes(kitId)) &&
+      (status === null || item.status === status) &&
+      (attention === null || needsAttention(item, attention, today)) &&
+      matchesQuery(item),
+  );
+}
+
+export function sortItems(items: readonly Item[], order: SortOrder): Item[] {
+  const getName = (item: Item): string => getSearchEntry(item).text;
+  switch (order) {
+    case 'newest':
+      return orderBy(items, ['createdAt', 'name'], ['desc', 'asc']);
+    case 'name':
+      return orderBy(items, [getName], ['asc']);
+    case 'purchaseDate':
+      return orderBy(
+        items,
+        [item => item.purchaseDate ?? '', 'name'],
+        ['desc', 'asc'],
+      );
+    case 'price':
+      // Currencies cannot be compared, so each forms a group of its own.
+      return orderBy(
+        items,
+        [
+          item => item.price === null,
+          item => item.currency ?? '',
+          item => Number(item.price),
+        ],
+        ['asc', 'asc', 'desc'],
+      );
+  }
+}
