@@ -60,6 +60,8 @@ module.exports = {
   },
   rules: {
     curly: 'error',
+    // React Navigation calls its `layout` props as plain functions.
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     'no-nested-ternary': 'error',
     'import/no-duplicates': 'error',
     'import/no-restricted-paths': ['error', { zones: IMPORT_BOUNDARIES }],
@@ -70,7 +72,9 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
       excludedFiles: ['test/**'],
       rules: {
         '@typescript-eslint/consistent-type-imports': [
