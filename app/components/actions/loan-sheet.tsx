@@ -1,0 +1,94 @@
+import { pickChangedFields } from '@kitwarden/contract/changed-fields';
+import type { Item } from '@kitwarden/contract/items';
+import {
+  completeLoanSchema,
+  type Loan,
+  LOAN_DEFAULTS,
+  type LoanFields,
+} from '@kitwarden/contract/loans';
+import { partition } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as generateId } from 'uuid';
+import type { Change } from '../../gear/change';
+import { useValidatedForm } from '../../hooks/use-validated-form';
+import { useAccount } from '../../store/account-context';
+import { useToday } from '../../store/today-store';
+import { DateField } from '../forms/date-field';
+import { TextField } from '../forms/text-field';
+import { FormSheet } from '../sheets/form-sheet';
+import { useSheet } from '../sheets/sheet-context';
+import { ItemListCallout } from './item-list-callout';
+
+interface LoanSheetProps {
+  items: Item[];
+  /** A loan of the only item, to edit. Without it, each item gets a new loan. */
+  loan?: Loan;
+}
+
+export function LoanSheet({ items, loan }: LoanSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { close } = useSheet();
+  const { saveChanges } = useAccount();
+  const today = useToday();
+  const [includedItems, excludedItems] = partition(
+    items,
+    item => loan !== undefined || item.status === 'active',
+  );
+
+  function toChange(itemId: string, fields: LoanFields): Change {
+    return loan
+      ? {
+          kind: 'editLoan',
+          itemId,
+          loanId: loan.id,
+          fields: pickChangedFields(loan, fields),
+        }
+      : { kind: 'createLoan', itemId, loanId: generateId(), fields };
+  }
+
+  const form = useValidatedForm(
+    completeLoanSchema,
+    loan ?? { ...LOAN_DEFAULTS, borrowerName: '', start: today },
+    async fields => {
+      await saveChanges(includedItems.map(item => toChange(item.id, fields)));
+      close();
+    },
+  );
+  const { control } = form;
+
+  return (
+    <FormSheet
+      title={loan ? t('loans.edit') : t('loans.lend')}
+      form={form}
+      submitLabel={
+        loan
+          ? t('common.save')
+          : t('loans.lendItems', { count: includedItems.length })
+      }
+    >
+      <ItemListCallout message={t('loans.excluded')} items={excludedItems} />
+      <TextField
+        control={control}
+        name="borrowerName"
+        label={t('fields.borrowerName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="contactNote"
+        label={t('fields.contactNote')}
+        placeholder={t('common.optional')}
+      />
+      <DateField control={control} name="start" label={t('fields.start')} />
+      <DateField
+        control={control}
+        name="due"
+        label={t('fields.due')}
+        minDate={form.watch('start')}
+        isOptional
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Item } from '@kitwarden/contract/items';
+import { MAX_PHOTOS_PER_ITEM } from '@kitwarden/contract/limits';
+import { getEditError } from '@kitwarden/contract/status';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../store/account-context';
+import { Card } from '../common/card';
+import { Icon } from '../common/icon';
+import { TextButton } from '../common/text-button';
+import { UploadMeter } from '../files/upload-meter';
+import { useAttachmentPicker } from '../files/use-attachment-picker';
+import { CATEGORY_ICONS } from '../gear/item-appearance';
+import { PhotoCarousel } from './photo-carousel';
+
+export function PhotosBlock({ item }: { item: Item }): ReactElement {
+  const { t } = useTranslation();
+  const { saveChanges } = useAccount();
+  const { pickPhotos } = useAttachmentPicker();
+
+  async function addPhotos(): Promise<void> {
+    const attachments = await pickPhotos(MAX_PHOTOS_PER_ITEM);
+    await saveChanges(
+      attachments.map(({ file }) => ({
+        kind: 'addPhoto',
+        itemId: item.id,
+        file,
+      })),
+      attachments,
+    );
+  }
+
+  if (item.photoKeys.length === 0) {
+    return (
+      <Card style={styles.placeholder}>
+        <Icon
+          name={CATEGORY_ICONS[item.category]}
+          size={56}
+          color="secondaryText"
+        />
+        {getEditError(item) === null && (
+          <TextButton label={t('files.addPhotos')} onPress={addPhotos} />
+        )}
+      </Card>
+    );
+  }
+  return (
+    <View>
+      <PhotoCarousel item={item} />
+      <UploadMeter fileKeys={item.photoKeys} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    gap: 0,
+    minHeight: 150,
+  },
+});
