@@ -1,10 +1,20 @@
-import express, { type Express } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { ServerContext } from './context';
 import { endpoints } from './endpoints';
 import { ApiError } from './http/api-error';
 import { createErrorHandler } from './http/error-handler';
 import { createRequestLogger } from './http/request-logger';
+
+/** Every response is private, and a cached check could hide a new flag. */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+function rejectUnknownRoute(): never {
+  throw new ApiError('notFound');
+}
 
 export function createApp(context: ServerContext): Express {
   const app = express();
@@ -13,19 +23,13 @@ export function createApp(context: ServerContext): Express {
 
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
-  app.use((_request, response, next) => {
-    // Every response is private, and a cached check could hide a new flag.
-    response.setHeader('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(disableCaching);
   for (const { route, handleRequest } of endpoints) {
     app[route.method](route.path, (request, response) =>
       handleRequest(context, request, response),
     );
   }
-  app.use(() => {
-    throw new ApiError('notFound');
-  });
+  app.use(rejectUnknownRoute);
   app.use(createErrorHandler(context.logger));
   return app;
 }

@@ -15,7 +15,7 @@ async function runServer(): Promise<void> {
     once(process, 'SIGTERM'),
     once(process, 'SIGINT'),
   ]);
-  const worker = await startWorker(context);
+  const worker = startWorker(context);
   const httpServer = await startHttpServer(context);
   logger.info({ port: httpServer.port }, 'listening');
 
@@ -23,6 +23,8 @@ async function runServer(): Promise<void> {
   logger.info('stopping');
   await Promise.all([httpServer.stop(), worker.stop()]);
   await closeContext(context);
+  // During a database outage, a library's reconnection timer can outlive its close.
+  process.exit();
 }
 
 runServer().catch((error: unknown) => {

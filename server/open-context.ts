@@ -18,7 +18,7 @@ export async function openContext(
     db,
     fileStore,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    live: createLiveServer(db, settings.DATABASE_URL, logger),
+    live: await createLiveServer(db, settings.DATABASE_URL, logger),
   };
 }
 

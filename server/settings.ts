@@ -3,9 +3,11 @@ import { z } from 'zod';
 const MIN_SECRET_LENGTH = 16;
 
 const settingsSchema = z.object({
-  DATABASE_URL: z.string().min(1),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().min(1),
+  MAIL_FROM: z.string().includes('@'),
   MODERATOR_EMAIL: z.string().includes('@'),
   HASH_SECRET: z.string().min(MIN_SECRET_LENGTH),
   FILES_DIR: z.string().min(1),

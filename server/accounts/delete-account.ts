@@ -1,55 +1,92 @@
 import { MODERATION_RETENTION_DAYS } from '@kitwarden/contract/limits';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 import { revokeSessions } from '../auth/sessions';
 import { sessions, signInCodes } from '../auth/tables';
 import type { UserContext } from '../context';
+import type { Queryable } from '../db/connection';
 import { runIdempotently, type Transaction } from '../db/transaction';
 import { eraseFiles } from '../files/erase-files';
 import { files } from '../files/tables';
 import { historyEvents, items } from '../items/tables';
-import { retainedSuspensions } from '../moderation/tables';
+import { reports, retainedSuspensions } from '../moderation/tables';
 import { rateLimits } from '../rate-limits/tables';
-import { publishThreadChanges, hasParticipant } from '../threads/participants';
+import { recordGearChange } from '../sync/record-change';
+import { hasParticipant, publishThreadChanges } from '../threads/participants';
 import { blocks, threads } from '../threads/tables';
 import { addTime } from '../time';
 import { type UserRow, users } from './tables';
 
 /** Foreign keys erase or anonymise whatever is not handled here. */
-export function deleteAccount(context: UserContext): Promise<void> {
-  const { user } = context;
-  return runIdempotently(context, async tx => {
-    const { db } = tx;
-    const ownItemIds = db
-      .select({ id: items.id })
-      .from(items)
-      .where(eq(items.ownerId, user.id));
-    await eraseFiles(tx, inArray(files.itemId, ownItemIds));
-    await db
-      .update(historyEvents)
-      .set({ actorAlias: null, actorId: null })
-      .where(eq(historyEvents.actorId, user.id));
-    await leaveThreads(tx, user.id);
-    await retainSanctions(tx, user);
-    await revokeSessions(tx, eq(sessions.userId, user.id));
-    await db
-      .delete(signInCodes)
-      .where(eq(signInCodes.emailHash, user.emailHash));
-    await db
-      .delete(rateLimits)
-      .where(inArray(rateLimits.subject, [user.id, user.emailHash]));
-    await db.delete(users).where(eq(users.id, user.id));
-  });
+export async function deleteAccount(context: UserContext): Promise<void> {
+  const laterOwners = await findLaterOwners(context.db, context.user.id);
+  await runIdempotently(
+    context,
+    eraseUser,
+    laterOwners.map(owner => owner.id),
+  );
 }
 
-async function leaveThreads(tx: Transaction, userId: string): Promise<void> {
-  const hasNoCounterpart = or(
-    isNull(threads.ownerId),
-    isNull(threads.checkerId),
-  );
-  await tx.db
+async function eraseUser(tx: Transaction, user: UserRow): Promise<void> {
+  const { db } = tx;
+  const ownItemIds = db
+    .select({ id: items.id })
+    .from(items)
+    .where(eq(items.ownerId, user.id));
+  await eraseFiles(tx, inArray(files.itemId, ownItemIds));
+  await anonymizeHistory(tx, user.id);
+  await publishThreadChanges(tx, hasParticipant(user.id));
+  await retainSanctions(tx, user);
+  await revokeSessions(tx, eq(sessions.userId, user.id));
+  // The report stays against the accused, without the reporter's own words.
+  await db
+    .update(reports)
+    .set({ reason: '' })
+    .where(eq(reports.reporterId, user.id));
+  await db.delete(signInCodes).where(eq(signInCodes.emailHash, user.emailHash));
+  await db
+    .delete(rateLimits)
+    .where(inArray(rateLimits.subject, [user.id, user.emailHash]));
+  await db.delete(users).where(eq(users.id, user.id));
+  // Last, so that it sees a counterpart who was being deleted at the same time.
+  await db
     .delete(threads)
-    .where(and(hasParticipant(userId), hasNoCounterpart));
-  await publishThreadChanges(tx, hasParticipant(userId));
+    .where(and(isNull(threads.ownerId), isNull(threads.checkerId)));
+}
+
+/** The users who now own items that `userId` handed over, with those items. */
+function findLaterOwners(
+  db: Queryable,
+  userId: string,
+): Promise<{ id: string; itemIds: string[] }[]> {
+  return db
+    .select({
+      id: items.ownerId,
+      itemIds: sql<string[]>`array_agg(distinct ${items.id})`,
+    })
+    .from(historyEvents)
+    .innerJoin(items, eq(items.id, historyEvents.itemId))
+    .where(
+      and(
+        eq(historyEvents.actorId, userId),
+        ne(items.ownerId, userId),
+        isNull(items.deletedAt),
+      ),
+    )
+    .groupBy(items.ownerId);
+}
+
+/** Later owners' devices hold the alias too, so they must fetch those items again. */
+async function anonymizeHistory(
+  tx: Transaction,
+  userId: string,
+): Promise<void> {
+  for (const owner of await findLaterOwners(tx.db, userId)) {
+    await recordGearChange(tx, owner.id, owner.itemIds);
+  }
+  await tx.db
+    .update(historyEvents)
+    .set({ actorAlias: null, actorId: null })
+    .where(eq(historyEvents.actorId, userId));
 }
 
 /** Signing up again with the same address must not lift a block or a suspension. */

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { UserContext } from '../context';
 import { publishAfterCommit, runIdempotently } from '../db/transaction';
-import { ApiError } from '../http/api-error';
+import { ApiError, requireFound } from '../http/api-error';
 import { type UserRow, users } from './tables';
 
 export function toUser(row: UserRow): User {
@@ -22,14 +22,16 @@ export async function updateProfile(
   context: UserContext,
   changes: Partial<Profile>,
 ): Promise<User> {
-  const { user } = context;
+  const { db, user } = context;
+  const isUser = eq(users.id, user.id);
   if (Object.keys(changes).length > 0) {
     await runIdempotently(context, async tx => {
-      await tx.db.update(users).set(changes).where(eq(users.id, user.id));
+      await tx.db.update(users).set(changes).where(isUser);
       publishAfterCommit(tx, user.id, 'account');
     });
   }
-  return toUser({ ...user, ...changes });
+  const [savedUser] = await db.select().from(users).where(isUser);
+  return toUser(requireFound(savedUser));
 }
 
 /** A suspended user keeps their own records, but cannot reach anyone else. */

@@ -16,6 +16,7 @@ import { retainedSuspensions } from '../moderation/tables';
 import {
   enforceRateLimit,
   limitWrongGuesses,
+  refundHit,
 } from '../rate-limits/rate-limiter';
 import { addTime } from '../time';
 import { hashWithSecret } from './hashing';
@@ -77,6 +78,8 @@ export async function sendSignInCode(
     if (error instanceof MailError && error.isRecipientRejected) {
       throw new ApiError('invalidEmail', { field: 'email' });
     }
+    // Otherwise retries during a mail outage would lock the address out after it.
+    await refundHit(db, 'codesPerEmail', emailHash);
     throw error;
   }
 }

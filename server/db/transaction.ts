@@ -1,5 +1,5 @@
 import type { LiveTopic } from '@kitwarden/contract/live-events';
-import { users } from '../accounts/tables';
+import { type UserRow, users } from '../accounts/tables';
 import type { ServerContext, UserContext } from '../context';
 import { ApiError } from '../http/api-error';
 import { idempotencyKeys } from '../sync/tables';
@@ -13,8 +13,8 @@ export interface Transaction {
   db: Queryable;
   /** Read after the locks were taken, so it increases in commit order. */
   now: Timestamp;
-  /** Those of the requested users who still exist. */
-  lockedUserIds: string[];
+  /** Those of the requested users who still exist, as read under the lock. */
+  lockedUsers: UserRow[];
   runAfterCommit(callback: CommitCallback): void;
 }
 
@@ -30,7 +30,7 @@ export async function runTransaction<Result>(
   const commitCallbacks: CommitCallback[] = [];
   const result = await context.db.transaction(async db => {
     const lockedUsers = await db
-      .select({ id: users.id })
+      .select()
       .from(users)
       .where(isAnyOf(users.id, userIds))
       .orderBy(users.id)
@@ -38,7 +38,7 @@ export async function runTransaction<Result>(
     return work({
       db,
       now: context.clock.getNow(),
-      lockedUserIds: lockedUsers.map(user => user.id),
+      lockedUsers,
       runAfterCommit: callback => commitCallbacks.push(callback),
     });
   });
@@ -56,15 +56,17 @@ export async function runTransaction<Result>(
 /**
  * Runs a signed-in user's write, unless its Idempotency-Key has been used. The
  * key is recorded in the same transaction, so a failed write can be retried.
+ * `lockedUser` is current, whereas `context.user` was read before the lock.
  */
 export function runIdempotently(
   context: UserContext,
-  work: (tx: Transaction) => Promise<void>,
+  work: (tx: Transaction, lockedUser: UserRow) => Promise<void>,
   otherUserIds: string[] = [],
 ): Promise<void> {
   const { user, idempotencyKey } = context;
   return runTransaction(context, [user.id, ...otherUserIds], async tx => {
-    if (!tx.lockedUserIds.includes(user.id)) {
+    const lockedUser = tx.lockedUsers.find(({ id }) => id === user.id);
+    if (!lockedUser) {
       throw new ApiError('unauthorized');
     }
     if (idempotencyKey !== null) {
@@ -76,7 +78,7 @@ export function runIdempotently(
         return;
       }
     }
-    await work(tx);
+    await work(tx, lockedUser);
   });
 }
 

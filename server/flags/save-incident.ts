@@ -34,9 +34,8 @@ export function saveIncident(
     ...changes
   }: Partial<IncidentFields> & { itemIds?: string[] },
 ): Promise<void> {
-  const { user } = context;
-  assertNotSuspended(user);
-  return runIdempotently(context, async tx => {
+  return runIdempotently(context, async (tx, user) => {
+    assertNotSuspended(user);
     const incident = await upsertIncident(tx, user.id, incidentId, changes);
     const isOfIncident = eq(flags.incidentId, incidentId);
     const storedFlags = await tx.db

@@ -15,7 +15,7 @@ function toApiError(error: unknown): ApiError {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return function handleError(error: unknown, _request, response, _next) {
     if (response.headersSent || response.destroyed) {
       logger.warn({ error }, 'response aborted');
       response.destroy();

@@ -21,8 +21,12 @@ export async function startHttpServer(
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      // `close` ends only the connections that are idle at this moment.
+      // `close` ends only the connections that are idle at this moment. The others
+      // must end once they are idle, or with their next response if they never are.
       server.keepAliveTimeout = 1;
+      server.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
       server.close();
       closeSockets();
       await once(server, 'close');

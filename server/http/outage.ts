@@ -3,8 +3,8 @@ import { unwrapQueryError } from '../logger';
 import { MailError } from '../mail/mailer';
 
 // SQLSTATE classes: connection, transaction rollback, resources, object state,
-// operator intervention and system error.
-const TRANSIENT_SQLSTATE = /^(?:08|40|53|55|57|58)/;
+// operator intervention and system error. 25006 is a write to a standby.
+const TRANSIENT_SQLSTATE = /^(?:08|40|53|55|57|58|25006)/;
 // pg gives these errors neither a class nor a code.
 const LOST_CONNECTION_MESSAGE =
   /^Connection terminated|not queryable$|when trying to connect$/;

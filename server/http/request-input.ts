@@ -50,7 +50,8 @@ export async function readInput<R extends Route>(
 }
 
 export async function removeUpload(request: Request): Promise<void> {
-  if (request.file) {
+  // After an error, multer has removed the file and deleted its `path`.
+  if (request.file?.path) {
     await rm(request.file.path, { force: true });
   }
 }

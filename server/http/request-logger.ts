@@ -2,7 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return (request, response, next) => {
+  return function logRequest(request, response, next) {
     const startTime = performance.now();
     response.on('close', () => {
       logger.info(

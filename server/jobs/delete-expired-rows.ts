@@ -1,5 +1,5 @@
 import { MODERATION_RETENTION_DAYS } from '@kitwarden/contract/limits';
-import { and, eq, isNull, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, ne, notExists, sql } from 'drizzle-orm';
 import { signInCodes } from '../auth/tables';
 import type { ServerContext } from '../context';
 import { flags, incidents } from '../flags/tables';
@@ -9,6 +9,7 @@ import { rateLimits } from '../rate-limits/tables';
 import { syncCheckpoints } from '../sync/tables';
 import { blocks } from '../threads/tables';
 import { addTime } from '../time';
+import { transfers } from '../transfers/tables';
 
 const NOTICE_RETENTION_DAYS = 30;
 /** A device that was away for longer does a full sync. */
@@ -47,6 +48,10 @@ export async function deleteExpiredRows({
         lte(notices.createdAt, addTime(now, -NOTICE_RETENTION_DAYS, 'day')),
       ),
     );
+  // An accepted transfer outlives its item, to notice a former owner's flag.
+  await db
+    .delete(transfers)
+    .where(and(isNull(transfers.itemId), ne(transfers.state, 'accepted')));
   await db
     .delete(incidents)
     .where(

@@ -1,11 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import {
-  parseCronItems,
-  run,
-  type Runner,
-  type RunnerOptions,
-  type Task,
-} from 'graphile-worker';
+import { parseCronItems, type RunnerOptions, type Task } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { sweepStrayFiles } from '../files/erase-files';
 import { purgeDeletedItems } from '../items/deleted-items';
@@ -16,6 +10,7 @@ import { sendReminders } from '../notices/reminders';
 import { expireTransfers } from '../transfers/offer-transfer';
 import { deleteExpiredRows } from './delete-expired-rows';
 import type { RowJobName } from './enqueue-job';
+import { superviseRunner } from './supervise-runner';
 import { createWorkerLogger } from './worker-logger';
 
 const JOB_CONCURRENCY = 3;
@@ -58,18 +53,32 @@ export function createWorkerOptions(context: ServerContext): RunnerOptions {
     logger: createWorkerLogger(context.logger),
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, a failure to record a job's result is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: mapValues(JOBS, job => createTask(context, job)),
   };
 }
 
-export function startWorker(context: ServerContext): Promise<Runner> {
-  const cronItems = Object.entries(SCHEDULES).map(([task, match]) => ({
+const CRON_ITEMS = parseCronItems(
+  Object.entries(SCHEDULES).map(([task, match]) => ({
     task,
     match,
     options: { maxAttempts: 1 },
-  }));
-  return run({
-    ...createWorkerOptions(context),
-    parsedCronItems: parseCronItems(cronItems),
-  });
+  })),
+);
+
+/** Runs jobs until `stop`, which waits for those in progress. */
+export function startWorker(context: ServerContext): { stop(): Promise<void> } {
+  const stopController = new AbortController();
+  const supervision = superviseRunner(
+    context,
+    { ...createWorkerOptions(context), parsedCronItems: CRON_ITEMS },
+    stopController.signal,
+  );
+  return {
+    stop() {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }

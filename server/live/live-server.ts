@@ -1,6 +1,8 @@
+import { EventEmitter, once } from 'node:events';
 import type { Server as HttpServer } from 'node:http';
 import type { LiveEvents, LiveTopic } from '@kitwarden/contract/live-events';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { Server } from 'socket.io';
 import { findSession } from '../auth/sessions';
@@ -18,12 +20,26 @@ export interface LiveServer {
   close(): Promise<void>;
 }
 
-export function createLiveServer(
+/** Emits 'listening' whenever the adapter completes a LISTEN, for which it has no event. */
+function watchSubscription(pool: Pool): EventEmitter {
+  const subscription = new EventEmitter();
+  pool.on('connect', client => {
+    client.on('drain', () => {
+      if (client.listenerCount('notification') > 0) {
+        subscription.emit('listening');
+      }
+    });
+  });
+  return subscription;
+}
+
+export async function createLiveServer(
   db: Database,
   databaseUrl: string,
   logger: Logger,
-): LiveServer {
+): Promise<LiveServer> {
   const pool = createPool(databaseUrl, logger);
+  const subscription = watchSubscription(pool);
   const io = new Server<Record<string, never>, LiveEvents>({
     // Without long polling, several processes need no sticky sessions.
     transports: ['websocket'],
@@ -50,6 +66,13 @@ export function createLiveServer(
     }
   });
 
+  // Closed any earlier, the adapter keeps its client and `pool.end` would hang.
+  await once(subscription, 'listening');
+  // Events were missed while the database was away. An app that reconnects refetches.
+  subscription.on('listening', () => {
+    io.of('/').sockets.forEach(socket => socket.conn.close());
+  });
+
   return {
     attachTo(httpServer) {
       io.attach(httpServer);
@@ -59,6 +82,10 @@ export function createLiveServer(
     disconnectSession: sessionId => io.in(sessionId).disconnectSockets(true),
     async close() {
       await io.of('/').adapter.close();
+      // `end` drops the queries that wait for a client, and with them their events.
+      while (pool.waitingCount > 0) {
+        await once(pool, 'release');
+      }
       await pool.end();
     },
   };

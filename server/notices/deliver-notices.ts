@@ -50,8 +50,10 @@ export function claimNotices({
           rows.map(row => row.notice.id),
         ),
       );
+    // Notices from before the switch was turned off are claimed, but not shown.
+    const shownRows = user.pushEnabled ? rows : [];
     return {
-      notices: rows.map(row =>
+      notices: shownRows.map(row =>
         formatNotice(row.notice, row.senderAlias, user.language),
       ),
       more: rows.length === MAX_NOTICES_PER_CLAIM,

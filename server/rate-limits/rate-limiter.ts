@@ -91,6 +91,18 @@ export async function enforceRateLimit(
   }
 }
 
+/** Takes back the latest hit of `subject`. */
+export async function refundHit(
+  db: Queryable,
+  name: RateLimitName,
+  subject: string,
+): Promise<void> {
+  await db
+    .update(rateLimits)
+    .set({ expiries: sql`${rateLimits.expiries}[2:]` })
+    .where(and(eq(rateLimits.subject, subject), eq(rateLimits.name, name)));
+}
+
 /**
  * Runs `guess` and counts a hit only when it resolves to null. Past the limit
  * even a right guess is refused, or the refusal would reveal the wrong ones.
@@ -105,10 +117,7 @@ export function limitWrongGuesses<Result>(
     await enforceRateLimit(db, name, subject, context.clock.getNow());
     const result = await guess(db);
     if (result !== null) {
-      await db
-        .update(rateLimits)
-        .set({ expiries: sql`${rateLimits.expiries}[2:]` })
-        .where(and(eq(rateLimits.subject, subject), eq(rateLimits.name, name)));
+      await refundHit(db, name, subject);
     }
     return result;
   });

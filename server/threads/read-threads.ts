@@ -6,6 +6,8 @@ import type { UserContext } from '../context';
 import { isAfterCursor, PAGE_QUERY_LIMIT, splitPage } from '../db/pagination';
 import { flags } from '../flags/tables';
 import { requireFound } from '../http/api-error';
+import { isOwnedBy } from '../items/item-access';
+import { items } from '../items/tables';
 import {
   getParticipation,
   hasParticipant,
@@ -34,11 +36,8 @@ export async function findThreads(
         sequence: threads.lastMessageSequence,
         thread: threads,
         lastMessage: messages,
-        flag: {
-          active: flags.active,
-          itemId: flags.itemId,
-          subject: flags.subject,
-        },
+        flag: { active: flags.active, subject: flags.subject },
+        itemId: items.id,
         ownerAlias: owners.alias,
         checkerAlias: checkers.alias,
         blockId: blocks.id,
@@ -52,6 +51,7 @@ export async function findThreads(
         ),
       )
       .leftJoin(flags, eq(flags.id, threads.flagId))
+      .leftJoin(items, and(eq(items.id, flags.itemId), isOwnedBy(user.id)))
       .leftJoin(owners, eq(owners.id, threads.ownerId))
       .leftJoin(checkers, eq(checkers.id, threads.checkerId))
       .leftJoin(
@@ -66,13 +66,21 @@ export async function findThreads(
       .limit(PAGE_QUERY_LIMIT),
   );
   const foundThreads = rows.map(
-    ({ thread, lastMessage, flag, ownerAlias, checkerAlias, blockId }) => {
+    ({
+      thread,
+      lastMessage,
+      flag,
+      itemId,
+      ownerAlias,
+      checkerAlias,
+      blockId,
+    }) => {
       const { role, counterpartId } = getParticipation(thread, user.id);
       return {
         id: thread.id,
         flagId: thread.flagId,
         role,
-        itemId: role === 'owner' ? (flag?.itemId ?? null) : null,
+        itemId,
         ownerAlias,
         checkerAlias,
         subject: flag?.subject ?? null,

@@ -42,8 +42,11 @@ export async function openThread(
     eq(threads.flagId, flagId),
     eq(threads.checkerId, user.id),
   );
-  async function writeFirstMessage(tx: Transaction): Promise<void> {
-    if (!tx.lockedUserIds.includes(ownerId)) {
+  async function writeFirstMessage(
+    tx: Transaction,
+    sender: UserRow,
+  ): Promise<void> {
+    if (!tx.lockedUsers.some(({ id }) => id === ownerId)) {
       throw new ApiError('notFound');
     }
     await tx.db
@@ -53,7 +56,7 @@ export async function openThread(
     const [thread] = await tx.db.select().from(threads).where(isCheckersThread);
     await appendMessage(
       tx,
-      user,
+      sender,
       getParticipation(requireFound(thread), user.id),
       { text, requestKey: randomUUID() },
     );
@@ -76,10 +79,10 @@ export async function sendMessage(
     threadId,
   );
   const requestKey = context.idempotencyKey ?? randomUUID();
-  async function writeMessage(tx: Transaction): Promise<void> {
+  async function writeMessage(tx: Transaction, sender: UserRow): Promise<void> {
     // Read again, now that both participants are locked.
     const participation = await requireParticipation(tx.db, user.id, threadId);
-    await appendMessage(tx, user, participation, { text, requestKey });
+    await appendMessage(tx, sender, participation, { text, requestKey });
   }
   await runIdempotently(context, writeMessage, compact([counterpartId]));
 

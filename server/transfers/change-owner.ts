@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq , and } from 'drizzle-orm';
+import { eq, and } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { insertRows } from '../db/insert-rows';
 import type { Transaction } from '../db/transaction';
@@ -44,14 +44,12 @@ async function createArchivedCopy(
 ): Promise<void> {
   const { db } = tx;
   const itemId = randomUUID();
-  await db
-    .insert(items)
-    .values({
-      ...omit(item, ['status']),
-      id: itemId,
-      archived: true,
-      updatedAt: tx.now,
-    });
+  await db.insert(items).values({
+    ...omit(item, ['status']),
+    id: itemId,
+    archived: true,
+    updatedAt: tx.now,
+  });
   await db
     .update(files)
     .set({ itemId })

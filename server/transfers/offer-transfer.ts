@@ -22,9 +22,8 @@ export async function createTransfer(
   itemId: string,
   keepPrivate: boolean,
 ): Promise<Transfer> {
-  const { user } = context;
-  assertNotSuspended(user);
-  await runIdempotently(context, async tx => {
+  await runIdempotently(context, async (tx, user) => {
+    assertNotSuspended(user);
     const item = await requireItem(tx.db, user.id, itemId);
     const errorCode = getTransferError(item);
     if (errorCode) {
@@ -41,7 +40,7 @@ export async function createTransfer(
     await recordGearChange(tx, user.id, [itemId]);
   });
 
-  const [item] = await loadItems(context.db, user.id, [itemId]);
+  const [item] = await loadItems(context.db, context.user.id, [itemId]);
   if (!item?.transfer) {
     throw new ApiError('transferClosed');
   }
