@@ -28,6 +28,30 @@ export function createItem(user, fields = {}) {
   });
 }
 
+/** Resolves to the response, whatever its status. */
+export function sendItemChanges(
+  user,
+  item,
+  changes,
+  idempotencyKey = undefined,
+) {
+  return user.sendRequest(itemRoutes.saveItem, {
+    params: { id: item.id },
+    body: changes,
+    idempotencyKey,
+  });
+}
+
+export function createItems(user, itemCount, fields = {}) {
+  return Promise.all(
+    Array.from({ length: itemCount }, () => createItem(user, fields)),
+  );
+}
+
+export function deleteItem(user, item) {
+  return user.callRoute(itemRoutes.deleteItem, { params: { id: item.id } });
+}
+
 /** Follows every page of a sync. */
 export async function syncAll(user, since = undefined) {
   const page = await user.callRoute(itemRoutes.getSyncPage, {
@@ -59,6 +83,14 @@ export async function flagItem(user, item, fields = {}) {
   return getItem(user, item.id);
 }
 
+export async function createFlaggedItem(user, itemFields = {}) {
+  return flagItem(user, await createItem(user, itemFields));
+}
+
+export function recoverItem(user, item) {
+  return user.callRoute(flagRoutes.recoverItem, { params: { id: item.id } });
+}
+
 export function checkSerial(user, serialNorm, manufacturerNorm = '') {
   return user.callRoute(flagRoutes.checkSerial, {
     query: { serialNorm, manufacturerNorm },
@@ -73,6 +105,26 @@ export async function lendItem(user, item, fields = {}) {
     body: { borrowerName: 'Second shooter', start: '2025-01-01', ...fields },
   });
   return loanId;
+}
+
+/** Resolves to the service entry's id. */
+export async function addService(user, item, fields = {}) {
+  const serviceId = randomUUID();
+  await user.callRoute(itemRoutes.saveService, {
+    params: { id: item.id, serviceId },
+    body: { date: '2025-01-02', description: 'Sensor cleaning', ...fields },
+  });
+  return serviceId;
+}
+
+/** Resolves to the kit's id. */
+export async function createKit(user, items, name = 'Wedding bag') {
+  const id = randomUUID();
+  await user.callRoute(itemRoutes.saveKit, {
+    params: { id },
+    body: { name, addItemIds: items.map(item => item.id) },
+  });
+  return id;
 }
 
 export function createJpeg(width = 640, height = 480, background = 'teal') {

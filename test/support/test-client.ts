@@ -15,12 +15,18 @@ function encodeBody(route, { body, file }) {
     form.append(name, value);
   }
   if (file) {
-    form.append('file', new Blob([file]), 'upload');
+    form.append(
+      'file',
+      file instanceof File ? file : new File([file], 'upload'),
+    );
   }
   return form;
 }
 
-/** `input` holds `params`, `query`, `body`, `file` (a buffer) and `idempotencyKey`. */
+/**
+ * `input` holds `params`, `query`, `body`, `file` (a buffer or a `File`) and
+ * `idempotencyKey`. A `rawBody` blob replaces the encoded body.
+ */
 export function createTestClient(serverUrl, token = null) {
   /** Resolves for any status. `body` is parsed JSON, or else a buffer. */
   async function sendRequest(route, input = {}) {
@@ -33,7 +39,7 @@ export function createTestClient(serverUrl, token = null) {
           [IDEMPOTENCY_KEY_HEADER]: input.idempotencyKey,
         }),
       },
-      body: encodeBody(route, input),
+      body: input.rawBody ?? encodeBody(route, input),
     });
     const isJson = response.headers.get('Content-Type')?.includes('json');
     const body = isJson

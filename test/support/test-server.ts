@@ -53,6 +53,9 @@ function createTestClock() {
       const now = getNow();
       offsetMs += Date.parse(addTime(now, amount, unit)) - Date.parse(now);
     },
+    setTime(time) {
+      offsetMs = Date.parse(time) - Date.now();
+    },
     reset() {
       offsetMs = 0;
     },
@@ -73,6 +76,10 @@ export async function startTestServer() {
   const httpServer = await startHttpServer(context);
   const runQuery = async (text, values = []) =>
     (await context.db.$client.query(text, values)).rows;
+  const makeJobsDue = () =>
+    runQuery(
+      'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
+    );
 
   return {
     url: `http://127.0.0.1:${httpServer.port}`,
@@ -82,15 +89,14 @@ export async function startTestServer() {
     context,
     logLines,
     runQuery,
+    makeJobsDue,
     /** Runs the named scheduled jobs, and every queued job as if it were due. */
     async runJobs(...scheduledJobNames) {
       await runQuery(
         'select graphile_worker.add_job(name) from unnest($1::text[]) name',
         [scheduledJobNames],
       );
-      await runQuery(
-        'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())',
-      );
+      await makeJobsDue();
       await runOnce(createWorkerOptions(context));
     },
     async stop() {
