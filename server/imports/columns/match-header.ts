@@ -14,7 +14,7 @@ const MAX_HEADER_LENGTH = 200;
 // Homebox writes "HB.name" and "HB.field.Mount", Shelf "cf:brand, type:option".
 const VENDOR_MARKUP = /^HB\.(?:field\.)?|^cf:|,\s?type:.*$/gi;
 const PARENTHESES = /\(.*?\)|\[.*?\]/g;
-const WORD = /\p{L}+|\p{Sc}/gu;
+const WORD = /\p{L}+|\p{N}+|\p{Sc}/gu;
 
 /** The header as a label in the notes. */
 export function getHeaderLabel(header: string): string {
@@ -26,7 +26,7 @@ export function getHeaderLabel(header: string): string {
     .trim();
 }
 
-/** Equal for "Serial No. 2" and "serial_no", and for "Ár (bruttó)" and "ar Ft". */
+/** Equal for "Serial No." and "serial_no", and for "Ár (bruttó)" and "ar Ft". */
 function getHeaderKey(header: string): string {
   const words = getHeaderLabel(header).replace(PARENTHESES, '').match(WORD);
   return foldText(
@@ -40,9 +40,10 @@ const KNOWN_KEYS = COLUMN_TARGETS.flatMap(target =>
     match: { target, rank },
   })),
 );
-// "Body serial" and "Váz gyári száma": a serial left in the notes protects nothing.
+// "Serial 2", "Body serial" and "Váz gyári száma": a serial left in the notes
+// protects nothing.
 const QUALIFIED_SERIAL_KEY =
-  /(?:serial(?:number|no)?|(?:sorozat|gyari|szeria)szama?)$/;
+  /(?:^sn|serial(?:number|no)?|(?:sorozat|gyari|szeria)szama?)\d?$/;
 
 export function matchHeader(header: string): HeaderMatch | undefined {
   const key = getHeaderKey(header);
@@ -55,9 +56,8 @@ export function isAnyHeader(header: string, candidates: string[]): boolean {
   return candidates.map(getHeaderKey).includes(getHeaderKey(header));
 }
 
-/** How many different targets `texts` would fill as a header row. */
 export function countKnownHeaders(texts: string[]): number {
-  return new Set(texts.flatMap(text => matchHeader(text)?.target ?? [])).size;
+  return new Set(texts.filter(matchHeader)).size;
 }
 
 /** The currency in "Ár (Ft)" or "Price EUR". */

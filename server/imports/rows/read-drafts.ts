@@ -6,7 +6,13 @@ import type {
 import { foldText } from '@kitwarden/contract/text';
 import { compact, partition } from 'es-toolkit';
 import type { Table } from '../sheets/read-table';
-import { createDraft, createError, createWarning, type Draft } from './draft';
+import {
+  createDraft,
+  createError,
+  createWarning,
+  type Draft,
+  type DraftCell,
+} from './draft';
 import { readDates } from './read-dates';
 import { readPrices } from './read-prices';
 import { readSerials } from './read-serials';
@@ -15,6 +21,7 @@ import { readTexts } from './read-texts';
 const TOTAL_LABEL =
   /^(?:(?:grand |sub)?totals?|sum|(?:mind)?osszesen|vegosszeg|osszertek)\s?:?$/;
 const COMMENT = /^#\s/;
+const SEPARATOR = /^[-–—=_*`.]+$/;
 
 /** Reads every row of `table`. The result does not depend on the user's gear. */
 export function readDrafts(
@@ -45,12 +52,21 @@ export function readDrafts(
 }
 
 function isItemRow({ cells }: Draft): boolean {
-  const [firstCell, ...otherCells] = cells;
+  const isHeader = cells.every(cell => cell.text === cell.column.header);
+  const isSeparator = cells.every(cell => SEPARATOR.test(cell.text));
+  return !isHeader && !isSeparator && !isTotalOrComment(cells);
+}
+
+/** A total can hold the sum of the serials, but only an item has words beside one. */
+function isTotalOrComment([firstCell, ...otherCells]: DraftCell[]): boolean {
   const label = foldText(firstCell?.text ?? '');
   const hasSerial = otherCells.some(cell => cell.column.target === 'serials');
-  const isRemark = TOTAL_LABEL.test(label) || COMMENT.test(label);
-  const isHeader = cells.every(cell => cell.text === cell.column.header);
-  return !isHeader && (hasSerial || !isRemark);
+  const hasWords = otherCells.some(
+    cell => cell.column.target !== 'price' && /\p{L}/u.test(cell.text),
+  );
+  return (
+    (TOTAL_LABEL.test(label) || COMMENT.test(label)) && !(hasSerial && hasWords)
+  );
 }
 
 /** An unquoted delimiter, as in 1299,50, shifts the rest of its row. */

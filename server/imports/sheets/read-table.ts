@@ -13,6 +13,9 @@ import {
   type SheetRow,
 } from './sheet';
 
+/** What a spreadsheet program allows in a cell. */
+const MAX_CELL_LENGTH = 32_767;
+
 /** The part of a file that lists the gear. */
 export interface Table {
   location: Pick<
@@ -46,7 +49,7 @@ export async function readTable(
       values: { max: MAX_ITEMS_PER_REQUEST },
     });
   }
-  if (rows.some(row => row.cells.length > MAX_COLUMN_COUNT)) {
+  if (sheetRows.some(isOversizedRow)) {
     throw new ApiError('spreadsheetTooLarge');
   }
   if (rows.length === 0) {
@@ -57,6 +60,13 @@ export async function readTable(
     headerCells: headerRow?.cells ?? [],
     rows,
   };
+}
+
+function isOversizedRow({ cells }: SheetRow): boolean {
+  return (
+    cells.length > MAX_COLUMN_COUNT ||
+    cells.some(cell => cell.text.length > MAX_CELL_LENGTH)
+  );
 }
 
 /** Passes over a cover sheet or a summary. */

@@ -22,7 +22,7 @@ const processSlots = new Semaphore(2);
 
 /**
  * A few kilobytes of .xlsx can inflate to gigabytes, or name a cell so distant
- * that the grid fills the heap. A child process fails in the server's stead.
+ * that the grid fills the heap. Only the child process then runs out of memory.
  */
 export async function readXlsx(filePath: string): Promise<Sheet[]> {
   await processSlots.acquire();

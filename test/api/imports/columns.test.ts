@@ -13,6 +13,7 @@ const EXPECTED_TARGETS = {
     Márka: 'manufacturer',
     Típus: 'model',
     'Gyari szam': 'serials',
+    'Objektív sorozatszáma': 'serials',
     'Vásárlás dátuma': 'purchaseDate',
     'Vételár (Ft)': 'price',
     'Garancia vége': 'warrantyEnd',
@@ -148,6 +149,28 @@ test('a repeated header and a total are listed as skipped', async ({
 
   expect(listProblemCodes(preview)).toEqual([[], ['notAnItem'], ['notAnItem']]);
   expect(preview.counts).toMatchObject({ added: 1, skipped: 2 });
+});
+
+test('a separator and a total that sums the serials are skipped', async ({
+  owner,
+}) => {
+  const preview = await previewImport(
+    owner,
+    'Name,Serial\nFlash,2201\n---,---\nTotal,2201',
+  );
+
+  expect(listProblemCodes(preview)).toEqual([[], ['notAnItem'], ['notAnItem']]);
+});
+
+test('values that resemble headers are not taken for the header row', async ({
+  owner,
+}) => {
+  const preview = await previewImport(
+    owner,
+    'Name,First,Second\nItem 1,Model 1,Value 1',
+  );
+
+  expect(listFieldValues(preview, 'name')).toEqual(['Item 1']);
 });
 
 test('categories are read in both languages', async ({ owner }) => {

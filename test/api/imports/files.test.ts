@@ -133,6 +133,20 @@ test('a file with only a header is refused', async ({ owner }) => {
   expect(await sendPreview(owner, 'Name,Serial\n\n')).toBeApiError('noRows');
 });
 
+test('a row of more than 256 columns is refused', async ({ owner }) => {
+  const file = CLEAN_CSV + range(257).join();
+
+  expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
+});
+
+test('a cell longer than a spreadsheet allows is refused', async ({
+  owner,
+}) => {
+  const file = CLEAN_CSV + 'n'.repeat(32_768);
+
+  expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
+});
+
 test('a PDF is refused', async ({ owner }) => {
   expect(await sendPreview(owner, createPdf())).toBeApiError(
     'unsupportedSpreadsheet',
