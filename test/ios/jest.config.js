@@ -1,6 +1,5 @@
 // Packages that are published as ES modules, Flow or TypeScript.
 const TRANSFORMED_PACKAGE_PREFIXES = [
-  '@formatjs',
   '@notifee',
   '@react-native',
   '@react-navigation',

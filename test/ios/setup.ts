@@ -9,12 +9,14 @@ import {
   randomValuesModule,
   shareModule,
 } from './native-modules/mocks';
+import { networkingModule } from './native-modules/networking';
 
 // Only the Objective-C and Swift side is replaced. Each library's own
 // JavaScript runs, with its defaults and its validation.
 Object.assign(NativeModules, {
   HtmlToPdf: htmlToPdfModule,
   ImagePicker: imagePickerModule,
+  Networking: networkingModule,
   NotifeeApiModule: notifeeModule,
   ReactNativeBlobUtil: blobUtilModule,
   RNDocumentPicker: documentPickerModule,

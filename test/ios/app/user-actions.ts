@@ -1,0 +1,9 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+export async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
