@@ -124,7 +124,7 @@ export const ERRORS = {
   invalidRows: [422, 'Some rows have errors. Fix them, or leave them out.'],
   spreadsheetTooLarge: [
     413,
-    'This spreadsheet is too large to read. Copy the gear into a new file and import that.',
+    'This spreadsheet is too large to read. Copy the gear into smaller files of at most 5,000 rows, and import those.',
   ],
   noRows: [422, 'The file has no rows to import.'],
   unreadablePhoto: [415, 'This file is not a JPEG, HEIC or RAW photo.'],

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { Device } from '../app/device/device';
 import { camera } from './camera';
 import { pickFile } from './document-picker';
@@ -23,6 +23,8 @@ export function createIosDevice(): Device {
     pdf: { renderPdf, PdfViewer },
     shareSheet,
     openSettings: () => Linking.openSettings(),
+    setThemeMode: mode =>
+      Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
     createPushService: noticeSource =>
       createPushService(noticeSource, tapSource),
   };

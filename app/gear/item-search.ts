@@ -26,9 +26,12 @@ export const EMPTY_FILTER: ItemFilter = {
   attention: null,
 };
 
+const SORTED_DIGIT_COUNT = 8;
+
 interface SearchEntry {
-  /** Starts with the name, so it is also the key for sorting by name. */
   text: string;
+  /** With numbers padded, so that "Battery 2" sorts before "Battery 10". */
+  sortName: string;
   similarityKeys: string[];
 }
 
@@ -40,6 +43,9 @@ function getSearchEntry(item: Item): SearchEntry {
   if (!entry) {
     entry = {
       text: foldText(`${item.name}\n${item.manufacturer} ${item.model}`),
+      sortName: foldText(item.name).replace(/\d+/g, digits =>
+        digits.padStart(SORTED_DIGIT_COUNT, '0'),
+      ),
       similarityKeys: item.serials.map(getSimilarityKey),
     };
     searchEntries.set(item, entry);
@@ -83,16 +89,16 @@ export function filterItems(
 }
 
 export function sortItems(items: readonly Item[], order: SortOrder): Item[] {
-  const getName = (item: Item): string => getSearchEntry(item).text;
+  const getName = (item: Item): string => getSearchEntry(item).sortName;
   switch (order) {
     case 'newest':
-      return orderBy(items, ['createdAt', 'name'], ['desc', 'asc']);
+      return orderBy(items, ['createdAt', getName], ['desc', 'asc']);
     case 'name':
       return orderBy(items, [getName], ['asc']);
     case 'purchaseDate':
       return orderBy(
         items,
-        [item => item.purchaseDate ?? '', 'name'],
+        [item => item.purchaseDate ?? '', getName],
         ['desc', 'asc'],
       );
     case 'price':

@@ -1,6 +1,12 @@
 import { useWindowDimensions } from 'react-native';
-import { SPLIT_MIN_WIDTH } from '../theme/metrics';
+import { SHORT_WINDOW_HEIGHT, SPLIT_MIN_WIDTH } from '../theme/metrics';
 
-export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= SPLIT_MIN_WIDTH;
+/** A phone in landscape, where the keyboard leaves room for little but one field. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+}
+
+export function useIsWideLayout(minWidth = SPLIT_MIN_WIDTH): boolean {
+  const { width } = useWindowDimensions();
+  return !useIsShortWindow() && width >= minWidth;
 }

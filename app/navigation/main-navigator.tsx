@@ -17,6 +17,9 @@ import { SyncQueueScreen } from '../screens/main/settings/sync-queue-screen';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './tab-navigator';
 
+// A swipe back from anywhere would compete with panning a zoomed file.
+const VIEWER_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function MainNavigator({
   hasAlias,
 }: {
@@ -29,8 +32,16 @@ export function MainNavigator({
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
           <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
-          <Stack.Screen name="Photo" component={PhotoScreen} />
-          <Stack.Screen name="Document" component={DocumentScreen} />
+          <Stack.Screen
+            name="Photo"
+            component={PhotoScreen}
+            options={VIEWER_OPTIONS}
+          />
+          <Stack.Screen
+            name="Document"
+            component={DocumentScreen}
+            options={VIEWER_OPTIONS}
+          />
           <Stack.Screen name="Overview" component={OverviewScreen} />
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="Transfer" component={TransferScreen} />

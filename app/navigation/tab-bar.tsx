@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useThreadsQuery } from '../api/thread-queries';
 import { AppText } from '../components/common/app-text';
 import { Icon } from '../components/common/icon';
@@ -36,7 +36,8 @@ function TabButton({
   const label = t(labelKey);
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for "tab", so VoiceOver would name no role at all.
+      role={Platform.select({ ios: 'button', default: 'tab' })}
       aria-selected={isCurrent}
       aria-label={
         unreadCount > 0
@@ -53,22 +54,22 @@ function TabButton({
         style={[styles.pill, isCurrent && { backgroundColor: colors.tabPill }]}
       >
         <Icon name={icon} size={19} color={isCurrent ? 'accent' : 'text'} />
-        {unreadCount > 0 && (
-          <View style={[styles.badge, { backgroundColor: colors.dangerFill }]}>
-            <AppText
-              variant="badge"
-              color="onFill"
-              centered
-              allowFontScaling={false}
-            >
-              {unreadCount}
-            </AppText>
-          </View>
-        )}
       </View>
       <AppText variant="badge" allowFontScaling={false}>
         {label}
       </AppText>
+      {unreadCount > 0 && (
+        <View style={[styles.badge, { backgroundColor: colors.dangerFill }]}>
+          <AppText
+            variant="badge"
+            color="onFill"
+            centered
+            allowFontScaling={false}
+          >
+            {unreadCount}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -129,8 +130,9 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    top: -3,
-    right: 6,
+    top: 7,
+    left: '50%',
+    marginLeft: 8,
     minWidth: 18,
     paddingHorizontal: 4,
     paddingVertical: 1,

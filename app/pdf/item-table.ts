@@ -37,33 +37,40 @@ function renderRow(
 
 function renderTotals({ t, formatMoney }: PdfLocale, items: Item[]): Html {
   const unpricedCount = items.filter(item => item.price === null).length;
-  const rows = sumPricesByCurrency(items).map(
-    total =>
-      html`<tr class="total">
-        <td>${t('pdf.total', { currency: total.currency })}</td>
-        <td class="amount">${formatMoney(total)}</td>
-      </tr>`,
+  const figures = [
+    [t('pdf.itemCount'), items.length],
+    ...sumPricesByCurrency(items).map(total => [
+      t('pdf.total', { currency: total.currency }),
+      formatMoney(total),
+    ]),
+  ].map(
+    ([label, value]) =>
+      html`<div>
+        <div class="secondary">${label}</div>
+        <strong>${value}</strong>
+      </div>`,
   );
-  return html`<table>
-      ${rows}
-    </table>
-    ${unpricedCount > 0 && html`<p class="secondary">${t('overview.unpriced', { count: unpricedCount })}</p>`}`;
+  const note =
+    unpricedCount > 0 && t('overview.unpriced', { count: unpricedCount });
+  return html`<div class="totals">${figures}</div>
+    <p class="secondary">${note}</p>`;
 }
 
-/** Numbered items with their serials and purchases, and a total for each currency. */
+/** The totals come first, so that they are on the first page however long the table is. */
 export function renderItemTable(
   locale: PdfLocale,
   items: Item[],
   thumbnails?: PhotoSources,
 ): Html {
   const { t } = locale;
-  return html`<table>
+  return html`${renderTotals(locale, items)}
+    <table>
       <thead>
         <tr>
           <th class="number">#</th>
           ${thumbnails && html`<th class="cover"></th>`}
           <th class="name">${t('pdf.item')}</th>
-          <th>${t('fields.serials')}</th>
+          <th class="serials">${t('fields.serials')}</th>
           <th>${t('item.purchase')}</th>
           <th class="amount">${t('fields.price')}</th>
         </tr>
@@ -71,6 +78,5 @@ export function renderItemTable(
       <tbody>
         ${items.map((item, index) => renderRow(locale, item, index, thumbnails))}
       </tbody>
-    </table>
-    ${renderTotals(locale, items)}`;
+    </table>`;
 }

@@ -15,7 +15,7 @@ const STYLES = html`<style>
   body {
     margin: 0;
     font:
-      9.5pt/1.4 -apple-system,
+      9.5pt/1.3 -apple-system,
       Helvetica,
       Arial,
       sans-serif;
@@ -56,7 +56,7 @@ const STYLES = html`<style>
   }
   th,
   td {
-    padding: 3pt 6pt 3pt 0;
+    padding: 2.5pt 6pt 2.5pt 0;
     border-bottom: 0.5pt solid ${hairline};
     text-align: left;
     vertical-align: top;
@@ -84,12 +84,18 @@ const STYLES = html`<style>
     width: 33%;
   }
   .amount {
-    width: 92pt;
+    width: 80pt;
     padding-right: 0;
     text-align: right;
   }
-  .total td {
-    font-weight: bold;
+  .totals {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 4pt 28pt;
+    font-size: 13pt;
+  }
+  .serials {
+    width: 118pt;
   }
   .serial {
     font-family: Menlo, monospace;

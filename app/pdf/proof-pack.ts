@@ -136,10 +136,10 @@ export function renderProofPack(
     html`<p>${t('pdf.disclaimer')}</p>`,
     incidents.map(flag => renderIncident(locale, flag, items)),
     renderItemTable(locale, items),
+    html`<div class="records">${records}</div>`,
     html`<div class="signature secondary">
       <div>${t('pdf.ownerName')}</div>
       <div>${t('pdf.signature')}</div>
     </div>`,
-    html`<div class="records">${records}</div>`,
   ]);
 }

@@ -1,6 +1,5 @@
 import type { Item } from '@kitwarden/contract/items';
 import type { PhotoSources } from './asset-loader';
-import { html } from './html';
 import { renderItemTable } from './item-table';
 import { renderDocument } from './page-layout';
 import type { PdfLocale } from './pdf-locale';
@@ -10,9 +9,9 @@ export function renderSummary(
   items: Item[],
   thumbnails: PhotoSources,
 ): string {
-  const { t } = locale;
-  return renderDocument(locale, t('pdf.summaryTitle'), [
-    html`<p>${t('common.itemCount', { count: items.length })}</p>`,
+  return renderDocument(
+    locale,
+    locale.t('pdf.summaryTitle'),
     renderItemTable(locale, items, thumbnails),
-  ]);
+  );
 }

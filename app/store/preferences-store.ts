@@ -1,15 +1,14 @@
 import type { Currency } from '@kitwarden/contract/money';
 import type { Language } from '@kitwarden/contract/users';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ThemeMode } from '../device/device';
 import type { KeyValueStorage } from '../device/key-value-storage';
 import type { SortOrder } from '../gear/item-search';
 import { createRecordStorage } from './record-storage';
 
-export const THEME_MODES = ['system', 'light', 'dark'] as const;
-
 export interface Preferences {
   language: Language;
-  themeMode: (typeof THEME_MODES)[number];
+  themeMode: ThemeMode;
   sortOrder: SortOrder;
   /** The one used last, which new prices start with. */
   currency: Currency;

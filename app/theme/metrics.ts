@@ -5,6 +5,7 @@ export const MIN_TARGET_SIZE = 44;
 
 /** From this window width, Gear and Inbox show list and detail side by side. */
 export const SPLIT_MIN_WIDTH = 768;
+export const SHORT_WINDOW_HEIGHT = 500;
 export const LIST_PANE_WIDTH = 375;
 export const MAX_CONTENT_WIDTH = 560;
 

@@ -24,6 +24,10 @@ export async function createBrowserDevice(): Promise<Device> {
         'Permissions',
         'Change them in the site settings of your browser.',
       ),
+    setThemeMode(mode) {
+      document.documentElement.style.colorScheme =
+        mode === 'system' ? 'light dark' : mode;
+    },
     createPushService,
   };
 }

@@ -7,7 +7,7 @@ import { TextButton, type TextButtonProps } from './text-button';
 
 interface BlockProps {
   title: string;
-  action?: TextButtonProps | false;
+  action?: Pick<TextButtonProps, 'label' | 'onPress'> | false;
   /** A sentence below the rows, such as what to do while there are none. */
   note?: string | false;
   children?: ReactNode;
@@ -30,7 +30,12 @@ export function Block({
         <AppText role="heading" variant="label">
           {title}
         </AppText>
-        {action && <TextButton {...action} />}
+        {action && (
+          <TextButton
+            {...action}
+            accessibilityLabel={`${action.label}: ${title}`}
+          />
+        )}
       </View>
       <View style={styles.content}>
         {children}

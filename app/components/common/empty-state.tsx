@@ -46,8 +46,7 @@ const styles = StyleSheet.create({
     gap: GAP,
     width: '100%',
     maxWidth: 380,
-    paddingHorizontal: 24,
-    paddingVertical: 40,
+    padding: 24,
   },
   disc: {
     alignSelf: 'center',

@@ -5,7 +5,7 @@ import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import type { ColorRole } from '../../theme/palette';
 import { useColors } from '../../theme/theme-context';
 
-export const HEADER_HEIGHT = 56;
+const HEADER_HEIGHT = 56;
 
 interface HeaderBarProps {
   fill: ColorRole;

@@ -21,7 +21,7 @@ export function LoadState({ error, onRetry }: LoadStateProps): ReactElement {
   if (error === null) {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         color={colors.accent}
         style={styles.spinner}
       />

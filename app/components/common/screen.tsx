@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CENTERED_COLUMN, GAP } from '../../theme/metrics';
+import { useColors } from '../../theme/theme-context';
 import { OfflineBanner } from './offline-banner';
 
 /** True where a tab bar below the screen already clears the home indicator. */
@@ -19,6 +20,7 @@ export function Screen({
   footer,
   children,
 }: ScreenProps): ReactElement {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const bottomInset = use(AboveTabBarContext) ? 0 : insets.bottom;
   return (
@@ -32,7 +34,11 @@ export function Screen({
       <OfflineBanner />
       <View style={[styles.fill, { paddingBottom: bottomInset }]}>
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footerBar, { borderColor: colors.hairline }]}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -40,5 +46,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footerBar: { borderTopWidth: 1 },
   footer: { ...CENTERED_COLUMN, gap: 8, padding: GAP },
 });

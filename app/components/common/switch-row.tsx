@@ -19,7 +19,7 @@ export function SwitchRow({
   return (
     <ListRow {...rowProps}>
       <Switch
-        aria-label={rowProps.label}
+        accessibilityLabel={rowProps.label}
         value={value}
         onValueChange={toggleValue}
         color={colors.primaryFill}

@@ -7,7 +7,6 @@ import Toast, {
 } from 'react-native-toast-message';
 import { CENTERED_COLUMN, GAP } from '../../theme/metrics';
 import { Callout } from './callout';
-import { HEADER_HEIGHT } from './header-bar';
 
 function renderToast({
   type,
@@ -27,10 +26,7 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.host}>
-      <Toast
-        config={TOAST_CONFIG}
-        topOffset={insets.top + HEADER_HEIGHT + GAP}
-      />
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + 4} />
     </View>
   );
 }

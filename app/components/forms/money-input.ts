@@ -25,12 +25,12 @@ export const moneyInputSchema = z
     if (parsed.kind === 'valid') {
       return { amount: parsed.amount, currency: parsed.currency ?? currency };
     }
-    const { formatAmountInput } = getFormatters(getLanguage());
+    const { formatDecimal } = getFormatters(getLanguage());
     const issue =
       parsed.kind === 'ambiguous'
         ? withErrorCode('ambiguousAmount', {
             grouped: parsed.grouped,
-            fractional: formatAmountInput(parsed.fractional),
+            fractional: formatDecimal(parsed.fractional),
           })
         : withErrorCode('invalidAmount');
     context.addIssue({ ...issue, code: 'custom', path: ['text'] });

@@ -33,6 +33,8 @@ export function TextField<Values extends FieldValues, Output>({
         {...inputProps}
         // The form focuses its first invalid field, which scrolls it into view.
         ref={field.ref}
+        // iOS keeps a multiline input above the keyboard only if it cannot scroll.
+        scrollEnabled={false}
         aria-label={label}
         value={field.value ?? ''}
         onChangeText={field.onChange}
@@ -46,5 +48,5 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 96, maxHeight: 192 },
+  multiline: { minHeight: 96 },
 });

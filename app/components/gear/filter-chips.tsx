@@ -82,6 +82,7 @@ export function FilterChips(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: 8 },
+  // The chips scroll through the list's gutters, and have padding of their own.
+  container: { marginHorizontal: -GAP, marginBottom: -4 },
   row: { gap: 8, paddingHorizontal: GAP },
 });

@@ -12,6 +12,7 @@ import { CardList } from '../common/card-list';
 import { EmptyState } from '../common/empty-state';
 import { PillButton } from '../common/pill-button';
 import { ADD_BUTTONS_CLEARANCE } from './add-buttons';
+import { FilterChips } from './filter-chips';
 import { ItemCard } from './item-card';
 import { SummaryCard } from './summary-card';
 
@@ -51,6 +52,7 @@ export function GearList({ items, openItemId }: GearListProps): ReactElement {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
+          <FilterChips />
           {items.length > 0 && <SummaryCard items={items} />}
           {kit && (
             <ActionRow
@@ -78,7 +80,7 @@ export function GearList({ items, openItemId }: GearListProps): ReactElement {
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: GAP,
-    paddingTop: 8,
+
     paddingBottom: ADD_BUTTONS_CLEARANCE,
   },
   header: { gap: GAP, paddingBottom: GAP },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { useGearList } from '../../store/account-context';
 import { openSheet } from '../../store/sheet-store';
-import { GAP, MIN_TARGET_SIZE } from '../../theme/metrics';
+import { CENTERED_COLUMN, GAP, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { Icon } from '../common/icon';
 import { RoundButton } from '../common/round-button';
@@ -41,6 +41,7 @@ export function GearSearchBar(): ReactElement {
         autoCorrect={false}
         autoCapitalize="none"
         icon={renderSearchIcon}
+        clearIcon="xmark"
         right={renderClearButton}
         inputStyle={[styles.input, { color: colors.text }]}
         style={[
@@ -60,11 +61,13 @@ export function GearSearchBar(): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
+    ...CENTERED_COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GAP,
     paddingTop: GAP,
+    paddingBottom: 8,
   },
   searchBar: { flex: 1, borderWidth: 1 },
   input: { minHeight: MIN_TARGET_SIZE, minWidth: 0, fontSize: 14 },

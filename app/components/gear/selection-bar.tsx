@@ -26,8 +26,7 @@ export function SelectionBar({
         {t('gear.selectedCount', { count: selectedItems.length })}
       </AppText>
       <TextButton
-        label={t('gear.all')}
-        accessibilityLabel={t('gear.selectAll')}
+        label={t('gear.selectAll')}
         onPress={() =>
           setSelection([...selectedItems, ...visibleItems].map(item => item.id))
         }

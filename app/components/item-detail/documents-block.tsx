@@ -60,7 +60,7 @@ export function DocumentsBlock({ item }: { item: Item }): ReactElement {
       action={
         getEditError(item) === null && {
           label: t('common.add'),
-          accessibilityLabel: t('documents.add'),
+
           onPress: addDocument,
         }
       }

@@ -46,7 +46,7 @@ export function FlagBlock({
       title={t('flag.title')}
       action={{
         label: t('common.edit'),
-        accessibilityLabel: t('flag.edit'),
+
         onPress: () =>
           openSheet(
             <EditFlagSheet flag={flag} itemCount={incidentItemIds.length} />,

@@ -3,7 +3,7 @@ import { MAX_PHOTOS_PER_ITEM } from '@kitwarden/contract/limits';
 import { getEditError } from '@kitwarden/contract/status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../store/account-context';
 import { Card } from '../common/card';
 import { Icon } from '../common/icon';
@@ -17,6 +17,7 @@ export function PhotosBlock({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();
   const { saveChanges } = useAccount();
   const { pickPhotos } = useAttachmentPicker();
+  const windowWidth = useWindowDimensions().width;
 
   async function addPhotos(): Promise<void> {
     const attachments = await pickPhotos(MAX_PHOTOS_PER_ITEM);
@@ -46,7 +47,8 @@ export function PhotosBlock({ item }: { item: Item }): ReactElement {
   }
   return (
     <View>
-      <PhotoCarousel item={item} />
+      {/* After a rotation the old scroll offset would lie between two photos. */}
+      <PhotoCarousel key={windowWidth} item={item} />
       <UploadMeter fileKeys={item.photoKeys} />
     </View>
   );

@@ -45,7 +45,7 @@ export function ServicesBlock({ item }: { item: Item }): ReactElement {
       action={
         isEditable && {
           label: t('common.add'),
-          accessibilityLabel: t('services.add'),
+
           onPress: () => openSheet(<ServiceSheet item={item} />),
         }
       }

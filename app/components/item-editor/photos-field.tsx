@@ -90,7 +90,7 @@ export function PhotosField({
     return (
       <Touchable
         key={fileKey}
-        aria-label={label}
+        aria-label={index === 0 ? `${label}, ${t('files.cover')}` : label}
         onPress={showPhotoMenu}
         style={tileStyle}
       >

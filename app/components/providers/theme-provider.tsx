@@ -2,12 +2,13 @@ import {
   type ComponentProps,
   type ReactElement,
   type ReactNode,
+  useEffect,
   useMemo,
 } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { usePreference } from '../../store/app-context';
+import { useDevice, usePreference } from '../../store/app-context';
 import { createPaperTheme } from '../../theme/library-themes';
 import { PALETTES } from '../../theme/palette';
 import { ColorSchemeContext } from '../../theme/theme-context';
@@ -25,6 +26,8 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactElement {
   const [themeMode] = usePreference('themeMode');
+  const { setThemeMode } = useDevice();
+  useEffect(() => setThemeMode(themeMode), [setThemeMode, themeMode]);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = themeMode === 'system' ? systemScheme : themeMode;
   const paperTheme = useMemo(() => createPaperTheme(scheme), [scheme]);

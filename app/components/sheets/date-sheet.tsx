@@ -7,8 +7,8 @@ import { usePreference } from '../../store/app-context';
 import { MIN_TARGET_SIZE, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { Icon } from '../common/icon';
 import { PillButton } from '../common/pill-button';
+import { CALENDAR_PARTS } from './calendar-parts';
 import { Sheet } from './sheet';
 
 export interface DateRange {
@@ -23,11 +23,6 @@ interface DateSheetProps extends DateRange {
   onPick: (choice: { date: CalendarDate | null }) => void;
 }
 
-const ARROWS = {
-  IconPrev: <Icon name="chevron-left" />,
-  IconNext: <Icon name="chevron-right" />,
-};
-
 export function DateSheet({
   title,
   date,
@@ -40,7 +35,6 @@ export function DateSheet({
   const [language] = usePreference('language');
   const colors = useColors();
 
-  const label = { ...TEXT_VARIANTS.label, color: colors.text };
   const selectorLabel = { ...TEXT_VARIANTS.button, color: colors.accent };
   const target = {
     minWidth: MIN_TARGET_SIZE,
@@ -52,7 +46,6 @@ export function DateSheet({
     backgroundColor: colors.primaryFill,
     borderRadius: RADIUS.pill,
   };
-  const selectedLabel = { color: colors.onFill };
 
   return (
     <Sheet
@@ -78,7 +71,7 @@ export function DateSheet({
         onChange={picked =>
           onPick({ date: getLocalDate(dayjs(picked.date).toDate()) })
         }
-        components={ARROWS}
+        components={CALENDAR_PARTS}
         styles={{
           button_prev: target,
           button_next: target,
@@ -86,21 +79,11 @@ export function DateSheet({
           year_selector: target,
           month_selector_label: selectorLabel,
           year_selector_label: selectorLabel,
-          weekday_label: {
-            ...TEXT_VARIANTS.caption,
-            color: colors.secondaryText,
-          },
-          day_label: label,
-          month_label: label,
-          year_label: label,
           today: { backgroundColor: colors.surface, borderRadius: RADIUS.pill },
           disabled: { opacity: 0.3 },
           selected,
           selected_month: selected,
           selected_year: selected,
-          selected_label: selectedLabel,
-          selected_month_label: selectedLabel,
-          selected_year_label: selectedLabel,
         }}
       />
     </Sheet>

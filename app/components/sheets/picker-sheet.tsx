@@ -38,7 +38,7 @@ function PickerSheet<Value extends string>({
       }
     >
       <Picker
-        aria-label={label}
+        accessibilityLabel={label}
         selectedValue={selectedValue}
         onValueChange={setSelectedValue}
         itemStyle={textStyle}

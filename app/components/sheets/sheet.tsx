@@ -9,12 +9,18 @@ import {
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import {
   type AsyncHandler,
   useAsyncHandler,
 } from '../../hooks/use-async-handler';
-import { useIsWideLayout } from '../../hooks/use-layout';
-import { CENTERED_COLUMN, GAP, RADIUS } from '../../theme/metrics';
+import { useIsShortWindow, useIsWideLayout } from '../../hooks/use-layout';
+import {
+  CENTERED_COLUMN,
+  GAP,
+  MAX_COMPACT_FONT_SCALE,
+  RADIUS,
+} from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { AppText } from '../common/app-text';
 import { RoundButton } from '../common/round-button';
@@ -46,7 +52,9 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   const isCentered = useIsWideLayout();
   const animationMs = useReducedMotion() ? REDUCED_ANIMATION_MS : ANIMATION_MS;
+  const isFooterPinned = !useIsShortWindow();
   const bottomInset = isCentered ? 0 : insets.bottom;
+  useAnnouncement(title);
 
   return (
     <Modal
@@ -65,6 +73,7 @@ export function Sheet({
       backdropOpacity={0.6}
       onBackdropPress={dismissSheet}
       onModalHide={remove}
+      accessibilityViewIsModal
       style={styles.modal}
     >
       <KeyboardAvoidingView
@@ -92,7 +101,11 @@ export function Sheet({
           ]}
         >
           <View style={styles.header}>
-            <AppText role="heading" variant="title">
+            <AppText
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </AppText>
             <RoundButton
@@ -101,8 +114,13 @@ export function Sheet({
               onPress={dismissSheet}
             />
           </View>
-          <ScrollColumn>{children}</ScrollColumn>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <ScrollColumn>
+            {children}
+            {!isFooterPinned && footer}
+          </ScrollColumn>
+          {isFooterPinned && footer && (
+            <View style={styles.footer}>{footer}</View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

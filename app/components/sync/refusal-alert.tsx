@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOutboxCount } from '../../store/account-context';
-import { GAP } from '../../theme/metrics';
+import { CENTERED_COLUMN, GAP } from '../../theme/metrics';
 import { ActionRow } from '../common/action-row';
 
-/** Stays on the Gear list until every refused change has been retried or discarded. */
+/** Stays until every refused change has been retried or discarded. */
 export function RefusalAlert(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,5 +24,5 @@ export function RefusalAlert(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: GAP, paddingTop: GAP },
+  container: { ...CENTERED_COLUMN, paddingHorizontal: GAP, paddingTop: GAP },
 });

@@ -16,6 +16,8 @@ import { PillButton } from '../common/pill-button';
 import { GearCard } from '../gear/gear-card';
 import { confirmAction } from '../sheets/confirm-sheet';
 
+const COUNT_NAMES = ['photoCount', 'documentCount', 'serviceCount'] as const;
+
 export function TransferSummary({
   transfer,
 }: {
@@ -29,9 +31,11 @@ export function TransferSummary({
   const { item, flags, areAllSerialsChecked } = transfer;
   const body = { code: transfer.code };
   const contents = joinDetails(
-    t('transfer.photoCount', { count: transfer.photoCount }),
-    t('transfer.documentCount', { count: transfer.documentCount }),
-    t('transfer.serviceCount', { count: transfer.serviceCount }),
+    t('history.title'),
+    ...COUNT_NAMES.map(
+      name =>
+        transfer[name] > 0 && t(`transfer.${name}`, { count: transfer[name] }),
+    ),
   );
 
   async function acceptTransfer(): Promise<void> {

@@ -190,6 +190,8 @@ export const imports = defineTable(
         'Ebben a sorban nincs sorozatszám. Kaphat saját azonosítót.',
       damagedSerial:
         'A táblázatkezelő számnak nézte a sorozatszámot, és számjegyek vesztek el belőle. Állítsd az oszlopot szöveg formátumúra, majd írd be újra.',
+      errorValue:
+        'Ebben a cellában hiba áll, vagy a képlete nincs kiszámolva. Nézd meg a táblázatkezelőben, majd mentsd újra a fájlt.',
       ambiguousDate: 'Ez a dátum többféleképpen is érthető.',
       unknownCurrency: 'Ezt a pénznemet nem ismerjük.',
       currencyConflict:

@@ -98,7 +98,7 @@ export const errors = defineTable(
     unclosedQuote: 'Lezáratlan idézőjel van ebben a sorban: {{row}}.',
     invalidRows: 'Néhány sor hibás. Javítsd ki vagy hagyd ki őket.',
     spreadsheetTooLarge:
-      'Ez a táblázat túl nagy. Másold az eszközöket egy új fájlba, és azt importáld.',
+      'Ez a táblázat túl nagy. Másold az eszközöket kisebb, legfeljebb 5000 soros fájlokba, és azokat importáld.',
     noRows: 'A fájlban nincs importálható sor.',
     unreadablePhoto: 'Ez a fájl nem JPEG-, HEIC- vagy RAW-fotó.',
     truncatedPhoto:

@@ -46,6 +46,7 @@ export const pdf = defineTable(
     summaryTitle: 'Gear list',
     proofPackTitle: 'Record of ownership',
     item: 'Item',
+    itemCount: 'Items',
     total: 'Total in {{currency}}',
     disclaimer:
       'This is the owner’s own record, and Kitwarden has not verified it. The dates on which serials, reports and changes of owner were recorded come from the Kitwarden server, and the owner cannot change them.',
@@ -65,6 +66,7 @@ export const pdf = defineTable(
     summaryTitle: 'Eszközlista',
     proofPackTitle: 'Tulajdonosi nyilvántartás',
     item: 'Eszköz',
+    itemCount: 'Eszközök száma',
     total: 'Összesen ({{currency}})',
     disclaimer:
       'Ez a tulajdonos saját nyilvántartása, amelynek tartalmát a Kitwarden nem vizsgálta. A sorozatszámok, a bejelentések és a tulajdonosváltások rögzítési dátuma a Kitwarden szerveréről származik, ezeket a tulajdonos nem módosíthatja.',

@@ -59,7 +59,7 @@ export const gear = defineTable(
     otherWaysToAdd: 'Hozzáadás gépelés nélkül',
     select: 'Eszközök kijelölése',
     endSelection: 'Kijelölés vége',
-    selectAll: 'Az összes kijelölése',
+    selectAll: 'Mind',
     selectedCount: '{{count}} kijelölve',
     actions: 'Műveletek',
     archived: 'Archiválva',

@@ -164,7 +164,7 @@ export const services = defineTable(
   {
     title: 'Service log',
     none: 'No repairs or cleanings are recorded.',
-    add: 'Add service entry',
+
     entry: 'Service entry',
     attach: 'Attach a new document',
     delete: 'Delete entry',
@@ -174,7 +174,7 @@ export const services = defineTable(
   {
     title: 'Szerviznapló',
     none: 'Nincs rögzített javítás vagy tisztítás.',
-    add: 'Új szervizbejegyzés',
+
     entry: 'Szervizbejegyzés',
     attach: 'Új dokumentum csatolása',
     delete: 'Bejegyzés törlése',

@@ -118,7 +118,7 @@ export const check = defineTable(
       'Találtál egy eszközt, vagy épp megvennéd? Nézd meg, bejelentette-e a tulajdonosa, hogy elveszett vagy ellopták.',
     submit: 'Ellenőrzöm',
     buyingUsed: 'Ha használtan vásárolsz',
-    resultTitle: 'Az ellenőrzés eredménye',
+    resultTitle: 'Eredmény',
     checkAnother: 'Új ellenőrzés',
     verdicts: {
       flagged: {

@@ -1,12 +1,14 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RoundButton } from '../../../components/common/round-button';
 import { Screen } from '../../../components/common/screen';
 import { ScrollColumn } from '../../../components/common/scroll-column';
 import { TabHeader } from '../../../components/common/tab-header';
-import { AddButtons } from '../../../components/gear/add-buttons';
-import { FilterChips } from '../../../components/gear/filter-chips';
+import {
+  ADD_BUTTONS_CLEARANCE,
+  AddButtons,
+} from '../../../components/gear/add-buttons';
 import { GearEmptyState } from '../../../components/gear/gear-empty-state';
 import { GearList } from '../../../components/gear/gear-list';
 import { GearSearchBar } from '../../../components/gear/gear-search-bar';
@@ -16,7 +18,6 @@ import { filterItems, sortItems } from '../../../gear/item-search';
 import { useGearList, useOwnedItems } from '../../../store/account-context';
 import { usePreference } from '../../../store/app-context';
 import { useToday } from '../../../store/today-store';
-import { CENTERED_COLUMN } from '../../../theme/metrics';
 
 export function GearListScreen({
   openItemId,
@@ -43,7 +44,7 @@ export function GearListScreen({
     return (
       <Screen header={<TabHeader />}>
         <RefusalAlert />
-        <ScrollColumn>
+        <ScrollColumn contentContainerStyle={styles.emptyContent}>
           <GearEmptyState />
         </ScrollColumn>
         <AddButtons />
@@ -69,11 +70,8 @@ export function GearListScreen({
       header={<TabHeader leading={selectionToggle} />}
       footer={isSelecting && <SelectionBar visibleItems={visibleItems} />}
     >
-      <View style={styles.controls}>
-        <RefusalAlert />
-        <GearSearchBar />
-        <FilterChips />
-      </View>
+      <RefusalAlert />
+      <GearSearchBar />
       <GearList items={visibleItems} openItemId={openItemId} />
       {!isSelecting && <AddButtons />}
     </Screen>
@@ -81,5 +79,5 @@ export function GearListScreen({
 }
 
 const styles = StyleSheet.create({
-  controls: CENTERED_COLUMN,
+  emptyContent: { paddingBottom: ADD_BUTTONS_CLEARANCE },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/app-text';
 import { Screen } from '../../../components/common/screen';
 import { ScrollColumn } from '../../../components/common/scroll-column';
@@ -17,6 +17,8 @@ import { PhotosBlock } from '../../../components/item-detail/photos-block';
 import { PurchaseBlock } from '../../../components/item-detail/purchase-block';
 import { ServicesBlock } from '../../../components/item-detail/services-block';
 import { WarrantyBlock } from '../../../components/item-detail/warranty-block';
+import { RefusalAlert } from '../../../components/sync/refusal-alert';
+import { useIsWideLayout } from '../../../hooks/use-layout';
 import { useItem } from '../../../store/account-context';
 import {
   GAP,
@@ -33,8 +35,7 @@ export function ItemDetailScreen({
 }: ScreenProps<'ItemDetail' | 'ArchivedItem'>): ReactElement {
   const { t } = useTranslation();
   const item = useItem(route.params.itemId);
-  const hasTwoColumns =
-    useWindowDimensions().width >= LIST_PANE_WIDTH + 2 * MIN_COLUMN_WIDTH;
+  const hasTwoColumns = useIsWideLayout(LIST_PANE_WIDTH + 2 * MIN_COLUMN_WIDTH);
   if (!item) {
     return <MissingItemScreen />;
   }
@@ -42,6 +43,7 @@ export function ItemDetailScreen({
   const columnStyle = [styles.column, hasTwoColumns && styles.halfWidth];
   return (
     <Screen header={<StackHeader title={t(`categories.${item.category}`)} />}>
+      <RefusalAlert />
       <ScrollColumn
         key={item.id}
         contentContainerStyle={hasTwoColumns && styles.wideContent}

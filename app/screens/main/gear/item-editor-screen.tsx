@@ -18,6 +18,7 @@ import { PhotosField } from '../../../components/item-editor/photos-field';
 import { SerialsField } from '../../../components/item-editor/serials-field';
 import { useItemEditor } from '../../../components/item-editor/use-item-editor';
 import { WarrantyFields } from '../../../components/item-editor/warranty-fields';
+import { useIsShortWindow } from '../../../hooks/use-layout';
 import type { ScreenProps } from '../../../types/navigation';
 
 function SectionHeading({ title }: { title: string }): ReactElement {
@@ -36,6 +37,8 @@ export function ItemEditorScreen({
   const { form, itemId } = useItemEditor({ navigation, route });
   const { control } = form;
   const { draft } = route.params;
+  const isShortWindow = useIsShortWindow();
+  const saveButton = <SubmitButton form={form} label={t('common.save')} />;
 
   return (
     <Screen
@@ -46,7 +49,7 @@ export function ItemEditorScreen({
           }
         />
       }
-      footer={<SubmitButton form={form} label={t('common.save')} />}
+      footer={!isShortWindow && saveButton}
     >
       <ScrollColumn>
         {draft?.isFromPhoto && (
@@ -107,6 +110,7 @@ export function ItemEditorScreen({
           label={t('fields.notes')}
           multiline
         />
+        {isShortWindow && saveButton}
       </ScrollColumn>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { MessageComposer } from '../../../components/inbox/message-composer';
 import { MessageList } from '../../../components/inbox/message-list';
 import { ThreadMenuButton } from '../../../components/inbox/thread-menu-button';
 import { ThreadSubject } from '../../../components/inbox/thread-subject';
+import { useIsShortWindow } from '../../../hooks/use-layout';
 import type { ScreenProps } from '../../../types/navigation';
 
 export function ThreadScreen({
@@ -23,6 +24,7 @@ export function ThreadScreen({
     error,
     refetch,
   } = useThreadQuery(params);
+  const isShortWindow = useIsShortWindow();
   const subject = thread?.subject ?? ('flagId' in params ? params : null);
 
   return (
@@ -48,7 +50,9 @@ export function ThreadScreen({
         </>
       }
     >
-      {subject && <ThreadSubject subject={subject} thread={thread} />}
+      {subject && !isShortWindow && (
+        <ThreadSubject subject={subject} thread={thread} />
+      )}
       {thread ? (
         <MessageList thread={thread} />
       ) : (
