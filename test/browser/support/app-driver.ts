@@ -70,7 +70,8 @@ export async function launchApp(
     getBlock: title => getByRole('group', title),
     getSwitch: name => getByRole('switch', name),
     getTab: name => page.getByRole('tab', { name }),
-    getNotification: () => page.getByRole('alert'),
+    getNotification: title =>
+      page.getByRole('alert').filter({ hasText: title }),
     /** Leaves out the screens beneath a sheet and in other tabs. */
     getText: text =>
       page

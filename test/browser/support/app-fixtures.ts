@@ -26,6 +26,8 @@ export const test = serverTest.extend({
   openApp: async ({ browser, preview, server }, provide) => {
     const apps = [];
     await provide(async (user, options) => {
+      // Mails the notices of a test's setup, whose banners would cover the header.
+      await server.runJobs();
       const app = await launchApp(browser, preview.url, options);
       apps.push(app);
       if (user) {

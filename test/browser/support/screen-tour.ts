@@ -30,7 +30,6 @@ export async function seedTour(server, ownerEmail = generateEmail()) {
     params: { id: thread.id },
     body: { text: 'Thank you! Please don’t confront them. Where was the ad?' },
   });
-  await server.runJobs();
 
   const offeredItem = await createItem(buyer, buyerSample.items[0].fields);
   const { code } = await buyer.callRoute(transferRoutes.createTransfer, {
@@ -120,7 +119,7 @@ async function tourItem({ t, ...app }, { mailbox, owner }) {
   await app.visitSheet(app.getButton(t('item.actions.lend')), 'loan');
   await app.visitSheet(app.getButton(t('item.actions.report')), 'flag');
   await app.visitScreen(app.getRow('Shop invoice'), 'document');
-  await app.tapButton(t('documents.add'));
+  await app.tapButton(`${t('common.add')}: ${t('documents.title')}`);
   await app.pickFiles(t('files.fromFiles'), {
     name: 'Warranty card.pdf',
     mimeType: 'application/pdf',
