@@ -15,6 +15,8 @@ const TAG_NAMES = [
   'LensModel',
   'LensType',
   'LensSerialNumber',
+  'ImageSize',
+  'MediaDataSize',
   'Warning',
   'Error',
 ] as const;
@@ -31,9 +33,10 @@ const ARGUMENTS = [
   ...TAG_NAMES.map(name => `-${name}`),
 ];
 const PROCESS_OPTIONS = { timeout: 20_000, killSignal: 'SIGKILL' } as const;
+export const MAX_PROCESS_COUNT = 4;
 
 const runProcess = promisify(execFile);
-const processSlots = new Semaphore(4);
+const processSlots = new Semaphore(MAX_PROCESS_COUNT);
 
 /**
  * Runs one process for each photo. The library's pool is faster, but its

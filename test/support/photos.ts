@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-function createBlankImage() {
+export function createBlankImage() {
   return sharp({
     create: { width: 64, height: 48, channels: 3, background: 'teal' },
   });

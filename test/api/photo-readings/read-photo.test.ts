@@ -1,11 +1,14 @@
 import { randomBytes } from 'node:crypto';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { PHOTO_PREFIX_BYTES } from '@kitwarden/contract/photo-readings';
 import { importRoutes } from '@kitwarden/contract/routes/imports';
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { MAX_PROCESS_COUNT } from '../../../server/photo-readings/exiftool';
 import { findPrintedSerial } from '../../../server/photo-readings/printed-serials';
 import { createJpeg, createPdf } from '../../support/gear';
-import { createCameraPhoto } from '../../support/photos';
+import { createBlankImage, createCameraPhoto } from '../../support/photos';
 import { expect, test } from '../../support/server-fixtures';
 import { listStoredFiles } from '../../support/stored-data';
 
@@ -149,6 +152,64 @@ test('a JPEG cut anywhere before the end of its serial is refused as truncated',
     }),
     { seed: 1, numRuns: 12 },
   );
+});
+
+test.describe('a HEIF', () => {
+  function createHeif() {
+    return createBlankImage().heif({ compression: 'av1' }).toBuffer();
+  }
+
+  for (const boxType of ['meta', 'mdat']) {
+    test(`cut just before its "${boxType}" box is refused as truncated`, async ({
+      owner,
+    }) => {
+      const photo = await createHeif();
+      // A box starts with its size, in four bytes.
+      const boxOffset = photo.indexOf(boxType) - 4;
+
+      const response = await sendPhoto(owner, photo.subarray(0, boxOffset));
+
+      expect(response).toBeApiError('truncatedPhoto');
+    });
+  }
+
+  test('that is whole but has no metadata gives no serial', async ({
+    owner,
+  }) => {
+    const reading = await readPhoto(owner, await createHeif());
+
+    expect(reading.bodySerial).toBeNull();
+  });
+});
+
+test('the first kilobytes of a Canon CRW are refused as truncated', async ({
+  owner,
+}) => {
+  const header = Buffer.from('II\x1a\0\0\0HEAPCCDR');
+
+  const response = await sendPhoto(owner, Buffer.concat([header], 3000));
+
+  expect(response).toBeApiError('truncatedPhoto');
+});
+
+test('simultaneous readings share a bounded number of processes', async ({
+  owner,
+}) => {
+  const photo = await createCameraPhoto();
+  const runningProcesses = new Set();
+  const processCounts = [];
+  function trackProcess({ process: child }) {
+    runningProcesses.add(child);
+    processCounts.push(runningProcesses.size);
+    child.once('exit', () => runningProcesses.delete(child));
+  }
+
+  subscribe('child_process', trackProcess);
+  await Promise.all(range(12).map(() => readPhoto(owner, photo)));
+  unsubscribe('child_process', trackProcess);
+
+  expect(processCounts).toHaveLength(12);
+  expect(Math.max(...processCounts)).toBeLessThanOrEqual(MAX_PROCESS_COUNT);
 });
 
 test('a file that is not a photo is refused', async ({ owner }) => {
