@@ -85,6 +85,8 @@ export const IMPORT_PROBLEMS = {
   missingSerial: 'This row has no serial. It can be given an own number.',
   damagedSerial:
     'A spreadsheet took this serial for a number and lost digits. Format the column as text, then type the serial again.',
+  errorValue:
+    'This cell shows an error, or its formula was not calculated. Check it in the spreadsheet, then save the file again.',
   ambiguousDate: 'This date can be read in more than one way.',
   unknownCurrency: 'Kitwarden does not know this currency.',
   currencyConflict:

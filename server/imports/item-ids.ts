@@ -3,7 +3,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import type { Queryable } from '../db/connection';
 import { type Removal, syncEntries } from '../sync/tables';
 import type { Draft } from './rows/draft';
-import { listCellTexts } from './sheets/sheet';
+import { getUnformattedText } from './sheets/sheet';
 
 export interface IdentifiedDraft extends Draft {
   /** An id that the owner has never had. */
@@ -30,8 +30,8 @@ export async function assignItemIds(
   const occurrenceCounts = new Map<string, number>();
 
   return drafts.map(draft => {
-    // Sorted, so that moving a column does not make the rows new.
-    const content = JSON.stringify(listCellTexts(draft).sort());
+    // Moving or reformatting a column must not make the rows new.
+    const content = JSON.stringify(draft.cells.map(getUnformattedText).sort());
     const occurrence = (occurrenceCounts.get(content) ?? 0) + 1;
     occurrenceCounts.set(content, occurrence);
 

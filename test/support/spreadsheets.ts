@@ -66,7 +66,7 @@ export function listProblemCodes(preview) {
   return preview.rows.map(row => row.problems.map(problem => problem.code));
 }
 
-/** `rowsBySheetName` holds rows of strings, numbers, dates and nulls. */
+/** `rowsBySheetName` holds rows of strings, numbers, dates, nulls and `{ value, format }`. */
 export function createXlsx(rowsBySheetName) {
   const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({
     sheet,
@@ -82,10 +82,17 @@ export function readSheetXml(xlsx) {
   return strFromU8(unzipSync(xlsx)[FIRST_SHEET_PATH]);
 }
 
+export function replaceXml(xlsx, entryPath, pattern, replacement) {
+  const entries = unzipSync(xlsx);
+  const xml = strFromU8(entries[entryPath]).replace(pattern, replacement);
+  return zipSync({ ...entries, [entryPath]: strToU8(xml) });
+}
+
 export function appendSheetXml(xlsx, rowsXml) {
-  const xml = readSheetXml(xlsx).replace(
+  return replaceXml(
+    xlsx,
+    FIRST_SHEET_PATH,
     '</sheetData>',
     `${rowsXml}</sheetData>`,
   );
-  return zipSync({ ...unzipSync(xlsx), [FIRST_SHEET_PATH]: strToU8(xml) });
 }

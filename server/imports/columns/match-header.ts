@@ -11,6 +11,8 @@ export interface HeaderMatch {
 }
 
 const MAX_HEADER_LENGTH = 200;
+/** Bounds the search for a header among cells of long text. */
+const MAX_KEY_WORD_COUNT = 10;
 // Homebox writes "HB.name" and "HB.field.Mount", Shelf "cf:brand, type:option".
 const VENDOR_MARKUP = /^HB\.(?:field\.)?|^cf:|,\s?type:.*$/gi;
 const PARENTHESES = /\(.*?\)|\[.*?\]/g;
@@ -28,10 +30,9 @@ export function getHeaderLabel(header: string): string {
 
 /** Equal for "Serial No." and "serial_no", and for "Ár (bruttó)" and "ar Ft". */
 function getHeaderKey(header: string): string {
-  const words = getHeaderLabel(header).replace(PARENTHESES, '').match(WORD);
-  return foldText(
-    (words ?? []).filter(word => parseCurrency(word) === null).join(''),
-  );
+  const label = getHeaderLabel(header).replace(PARENTHESES, '');
+  const words = label.match(WORD)?.slice(-MAX_KEY_WORD_COUNT) ?? [];
+  return foldText(words.filter(word => parseCurrency(word) === null).join(''));
 }
 
 const KNOWN_KEYS = COLUMN_TARGETS.flatMap(target =>

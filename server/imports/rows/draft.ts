@@ -38,8 +38,11 @@ export function createDraft(row: SheetRow, columns: ImportColumn[]): Draft {
   };
 }
 
+/** Without error cells, which `checkErrorCells` reports. */
 export function listCells(draft: Draft, target: ColumnTarget): DraftCell[] {
-  return draft.cells.filter(cell => cell.column.target === target);
+  return draft.cells.filter(
+    cell => cell.column.target === target && cell.type !== 'error',
+  );
 }
 
 /** Like `listCells`, with "-", "n/a" and "nincs" read as an empty cell. */
@@ -47,9 +50,9 @@ export function listValueCells(
   draft: Draft,
   target: ColumnTarget,
 ): DraftCell[] {
-  // "0" is a price, and "####" hides a value that did not fit its column.
+  // "0" is a price.
   return listCells(draft, target).filter(
-    ({ text }) => /[\d#]/.test(text) || !isPlaceholderSerial(text),
+    ({ text }) => /\d/.test(text) || !isPlaceholderSerial(text),
   );
 }
 

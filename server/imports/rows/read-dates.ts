@@ -4,6 +4,7 @@ import type {
   ImportQuestion,
 } from '@kitwarden/contract/imports';
 import { settleColumn } from '../columns/settle-column';
+import { getUnformattedText } from '../sheets/sheet';
 import { listDateReadings } from '../values/dates';
 import { createError, type Draft, listValueCells } from './draft';
 
@@ -23,7 +24,11 @@ export function readDates(
   const cells = drafts.flatMap(draft =>
     listValueCells(draft, field)
       .filter(cell => !ZERO_DATE.test(cell.text))
-      .map(cell => ({ ...cell, draft, readings: listDateReadings(cell.text) })),
+      .map(cell => ({
+        ...cell,
+        draft,
+        readings: listDateReadings(getUnformattedText(cell)),
+      })),
   );
   const { question, pickValue } = settleColumn(cells, answers?.[column.index]);
 

@@ -37,6 +37,7 @@ export function readDrafts(
 
   for (const draft of itemDrafts) {
     checkCellCount(draft, table.headerCells.length);
+    checkErrorCells(draft);
     readSerials(draft);
     if (draft.needsOwnNumber && !options.assignOwnNumbers) {
       draft.problems.push(createError('missingSerial'));
@@ -62,11 +63,24 @@ function isTotalOrComment([firstCell, ...otherCells]: DraftCell[]): boolean {
   const label = foldText(firstCell?.text ?? '');
   const hasSerial = otherCells.some(cell => cell.column.target === 'serials');
   const hasWords = otherCells.some(
-    cell => cell.column.target !== 'price' && /\p{L}/u.test(cell.text),
+    cell =>
+      cell.type === 'text' &&
+      cell.column.target !== 'price' &&
+      /\p{L}/u.test(cell.text),
   );
   return (
     (TOTAL_LABEL.test(label) || COMMENT.test(label)) && !(hasSerial && hasWords)
   );
+}
+
+/** The notes can keep "#REF!" as text, but no other field can. */
+function checkErrorCells(draft: Draft): void {
+  for (const cell of draft.cells) {
+    const { target } = cell.column;
+    if (cell.type === 'error' && target !== 'notes' && target !== 'ignored') {
+      draft.problems.push(createError('errorValue', cell));
+    }
+  }
 }
 
 /** An unquoted delimiter, as in 1299,50, shifts the rest of its row. */

@@ -81,7 +81,10 @@ function setPriceCurrency(
   const rowCurrency = draft.item.currency;
   draft.item.currency = priceCurrency;
   if (priceCurrency === null) {
-    draft.problems.push(createError('currencyRequired', cell));
+    const code = hasCurrencySign(cell.text)
+      ? 'unknownCurrency'
+      : 'currencyRequired';
+    draft.problems.push(createError(code, cell));
   } else if (rowCurrency !== null && rowCurrency !== priceCurrency) {
     draft.problems.push(
       createError('currencyConflict', cell, { priceCurrency, rowCurrency }),

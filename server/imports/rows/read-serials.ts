@@ -4,10 +4,12 @@ import { createError, type Draft, listCells, validateValue } from './draft';
 
 export function readSerials(draft: Draft): void {
   const { item } = draft;
-  draft.needsOwnNumber = true;
+  // An own number must not hide a serial that could not be read.
+  draft.needsOwnNumber = !draft.cells.some(
+    cell => cell.column.target === 'serials' && cell.type === 'error',
+  );
   for (const cell of listCells(draft, 'serials')) {
-    const cellSerials = splitSerials(cell.text);
-    // An own number must not hide a serial that could not be read.
+    const cellSerials = splitSerials(cell);
     if (isDamagedSerial(cell)) {
       draft.needsOwnNumber = false;
       draft.problems.push(createError('damagedSerial', cell));

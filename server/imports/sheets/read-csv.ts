@@ -4,46 +4,87 @@ import Papa from 'papaparse';
 import { ApiError } from '../../http/api-error';
 import { countKnownHeaders } from '../columns/match-header';
 import {
+  type Cell,
   createTextCell,
   HEADER_SEARCH_ROW_COUNT,
   MAX_COLUMN_COUNT,
   MAX_READ_ROW_COUNT,
+  MAX_SHEET_LENGTH,
   type SheetRow,
 } from './sheet';
 
 // No text has these. UTF-16 leaves them when read as single bytes, or byte-swapped.
 const NON_TEXT_CHARACTER = /[\0\ufffe]/;
-/** The last row of a spreadsheet program. This bounds a file of empty lines. */
-const MAX_ROW_NUMBER = 1_048_576;
-const HEADER_SEARCH_LENGTH = 64 * 1024;
+// A spreadsheet program can save a million empty rows after the last value.
+const THROUGH_LAST_NON_EMPTY_LINE = /^.*[^\s,;][^\r\n]*/s;
+const LINE_BREAK = /\r\n?|\n/;
+const MAX_LINE_COUNT = 100_000;
+const MAX_LINE_LENGTH = 65_535;
+/** Parsing in chunks bounds how far Papa Parse searches ahead for each cell. */
+const CHUNK_LENGTH = MAX_LINE_LENGTH + 1;
 
 export function readCsv(bytes: Buffer, encoding: ImportEncoding): SheetRow[] {
-  const text = decodeText(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = `${splitLines(decodeText(bytes, encoding)).join('\n')}\n`;
   const rows: SheetRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: getHeaderDelimiter(text),
-    // Fast mode splits the whole text before the first step can abort.
-    fastMode: false,
-    step({ data, errors }, parser) {
+
+  function addRows(
+    { data, errors }: Papa.ParseResult<string[]>,
+    parser: Papa.Parser,
+  ): void {
+    // Every chunk has a line break, so only an open quote can leave it rowless.
+    if (data.length === 0) {
+      throw new ApiError('unclosedQuote', { values: { row: rowNumber + 1 } });
+    }
+    const quoteError = errors.find(error => error.type === 'Quotes');
+    for (const [index, values] of data.entries()) {
       rowNumber += 1;
-      if (errors.some(error => error.type === 'Quotes')) {
+      if (index === quoteError?.row) {
         throw new ApiError('unclosedQuote', { values: { row: rowNumber } });
       }
-      const columnCount = data.findLastIndex(value => value.trim() !== '') + 1;
-      if (columnCount > MAX_COLUMN_COUNT || rowNumber > MAX_ROW_NUMBER + 1) {
-        throw new ApiError('spreadsheetTooLarge');
-      }
-      if (columnCount > 0) {
-        const cells = data.slice(0, MAX_COLUMN_COUNT).map(createTextCell);
+      const cells = createCells(values);
+      if (cells.length > 0) {
         rows.push({ rowNumber, cells });
       }
-      if (rows.length === MAX_READ_ROW_COUNT) {
-        parser.abort();
-      }
-    },
-  });
+    }
+    if (rows.length >= MAX_READ_ROW_COUNT) {
+      parser.abort();
+    }
+  }
+
+  const config = {
+    delimiter: getHeaderDelimiter(text),
+    newline: '\n',
+    chunkSize: CHUNK_LENGTH,
+    chunk: addRows,
+  } as const;
+  Papa.parse(text, config);
   return rows;
+}
+
+/** Returns no cells for an empty row. */
+function createCells(values: string[]): Cell[] {
+  const lastIndex = values.findLastIndex(value => value.trim() !== '');
+  if (lastIndex >= MAX_COLUMN_COUNT) {
+    throw new ApiError('spreadsheetTooLarge');
+  }
+  return lastIndex === -1
+    ? []
+    : values.slice(0, MAX_COLUMN_COUNT).map(createTextCell);
+}
+
+/** Parsing blocks the event loop, so the limits are checked before it. */
+function splitLines(text: string): string[] {
+  const content = THROUGH_LAST_NON_EMPTY_LINE.exec(text)?.[0] ?? '';
+  const lines = content.split(LINE_BREAK, MAX_LINE_COUNT + 1);
+  if (
+    content.length > MAX_SHEET_LENGTH ||
+    lines.length > MAX_LINE_COUNT ||
+    lines.some(line => line.length > MAX_LINE_LENGTH)
+  ) {
+    throw new ApiError('spreadsheetTooLarge');
+  }
+  return lines;
 }
 
 function decodeText(bytes: Buffer, encoding: ImportEncoding): string {
@@ -67,7 +108,7 @@ function decodeText(bytes: Buffer, encoding: ImportEncoding): string {
  */
 function getHeaderDelimiter(text: string): string | undefined {
   const headerLines = text
-    .slice(0, HEADER_SEARCH_LENGTH)
+    .slice(0, CHUNK_LENGTH)
     .split(/\n+/, HEADER_SEARCH_ROW_COUNT)
     .map(line => Papa.parse<string[]>(line))
     .map(({ data, meta }) => ({

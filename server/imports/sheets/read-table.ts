@@ -1,5 +1,6 @@
 import type { ImportFields, ImportPreview } from '@kitwarden/contract/imports';
 import { MAX_ITEMS_PER_REQUEST } from '@kitwarden/contract/limits';
+import { sumBy } from 'es-toolkit';
 import { ApiError } from '../../http/api-error';
 import { countKnownHeaders } from '../columns/match-header';
 import { readSheets } from './read-sheets';
@@ -9,12 +10,14 @@ import {
   listCellTexts,
   MAX_COLUMN_COUNT,
   MAX_READ_ROW_COUNT,
+  MAX_SHEET_LENGTH,
   type Sheet,
   type SheetRow,
 } from './sheet';
 
 /** What a spreadsheet program allows in a cell. */
 const MAX_CELL_LENGTH = 32_767;
+const MAX_NON_EMPTY_CELL_COUNT = 250_000;
 
 /** The part of a file that lists the gear. */
 export interface Table {
@@ -43,13 +46,13 @@ export async function readTable(
 
   if (
     rows.length > MAX_ITEMS_PER_REQUEST ||
-    sheetRows.length === MAX_READ_ROW_COUNT
+    sheetRows.length >= MAX_READ_ROW_COUNT
   ) {
     throw new ApiError('tooManyRows', {
       values: { max: MAX_ITEMS_PER_REQUEST },
     });
   }
-  if (sheetRows.some(isOversizedRow)) {
+  if (isOversized(sheetRows)) {
     throw new ApiError('spreadsheetTooLarge');
   }
   if (rows.length === 0) {
@@ -62,10 +65,13 @@ export async function readTable(
   };
 }
 
-function isOversizedRow({ cells }: SheetRow): boolean {
+function isOversized(rows: SheetRow[]): boolean {
+  const texts = rows.flatMap(listCellTexts);
   return (
-    cells.length > MAX_COLUMN_COUNT ||
-    cells.some(cell => cell.text.length > MAX_CELL_LENGTH)
+    rows.some(row => row.cells.length > MAX_COLUMN_COUNT) ||
+    texts.length > MAX_NON_EMPTY_CELL_COUNT ||
+    texts.some(text => text.length > MAX_CELL_LENGTH) ||
+    sumBy(texts, text => text.length) > MAX_SHEET_LENGTH
   );
 }
 

@@ -1,12 +1,18 @@
 import { execFile, type ExecFileException } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import { MAX_ITEMS_PER_REQUEST } from '@kitwarden/contract/limits';
 import { Semaphore } from 'es-toolkit';
 import { ApiError } from '../../http/api-error';
 import type { Sheet } from './sheet';
+import type { XlsxLimitError } from './xlsx-limits';
+
+export type XlsxResult = Sheet[] | XlsxLimitError | 'unsupportedSpreadsheet';
 
 const NODE_ARGUMENTS = [
-  '--max-old-space-size=256',
+  '--max-old-space-size=768',
+  // With the default size, garbage collection takes a third of the time.
+  '--max-semi-space-size=64',
   '--require',
   require.resolve('tsx/cjs'),
   path.join(__dirname, 'xlsx-process.ts'),
@@ -21,8 +27,8 @@ const runProcess = promisify(execFile);
 const processSlots = new Semaphore(2);
 
 /**
- * A few kilobytes of .xlsx can inflate to gigabytes, or name a cell so distant
- * that the grid fills the heap. Only the child process then runs out of memory.
+ * Parsing takes seconds, and a few kilobytes of .xlsx can inflate to gigabytes.
+ * In a child process, neither holds up other requests.
  */
 export async function readXlsx(filePath: string): Promise<Sheet[]> {
   await processSlots.acquire();
@@ -38,11 +44,14 @@ export async function readXlsx(filePath: string): Promise<Sheet[]> {
     })
     .finally(() => processSlots.release());
 
-  const sheets = JSON.parse(stdout) as Sheet[] | null;
-  if (sheets === null) {
-    throw new ApiError('unsupportedSpreadsheet', { field: 'file' });
+  const result = JSON.parse(stdout) as XlsxResult;
+  if (result === 'tooManyRows') {
+    throw new ApiError(result, { values: { max: MAX_ITEMS_PER_REQUEST } });
   }
-  return sheets;
+  if (typeof result === 'string') {
+    throw new ApiError(result, { field: 'file' });
+  }
+  return result;
 }
 
 function hasExceededLimit({ signal, code }: ExecFileException): boolean {

@@ -4,9 +4,15 @@ import type { Reading } from '../columns/settle-column';
 import type { Cell } from '../sheets/sheet';
 
 const MAX_DECIMAL_PLACES = 4;
+const CURRENCY_SIGN = /[\p{L}\p{Sc}]/gu;
+
+/** Returns "Ft" for "1,299 Ft", and "" for a bare number. */
+function getCurrencySign(amountText: string): string {
+  return amountText.match(CURRENCY_SIGN)?.join('') ?? '';
+}
 
 export function hasCurrencySign(amountText: string): boolean {
-  return /[\p{L}\p{Sc}]/u.test(amountText);
+  return amountText.search(CURRENCY_SIGN) !== -1;
 }
 
 /** Reads a code or a sign, such as "huf", "Ft" or "€". `expected` settles "$". */
@@ -22,15 +28,16 @@ export function parseCurrency(
 
 /** `currency` is the one written in the cell, else `expected`. */
 export function parseAmountCell(
-  { text, type }: Cell,
+  { text, number }: Cell,
   expected: Currency | null,
 ): { readings: Reading[]; currency: Currency | null } {
-  if (type === 'number') {
-    const decimal = Number(text).toFixed(MAX_DECIMAL_PLACES);
+  if (number !== undefined) {
+    const decimal = number.toFixed(MAX_DECIMAL_PLACES);
     const value = amountSchema.safeParse(decimal).data;
+    const sign = getCurrencySign(text);
     return {
       readings: value ? DECIMAL_MARKS.map(answer => ({ answer, value })) : [],
-      currency: expected,
+      currency: sign === '' ? expected : parseCurrency(sign, expected),
     };
   }
 

@@ -101,7 +101,7 @@ test('an open question refuses the import, even with skipInvalidRows', async ({
 });
 
 test('an impossible or incomplete date is an error', async ({ owner }) => {
-  const values = ['2023-02-29', '2021', 'March 2024', 'last spring', '#####'];
+  const values = ['2023-02-29', '2021', 'March 2024', 'last spring'];
 
   const preview = await previewDates(owner, values);
 

@@ -1,8 +1,5 @@
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { importRoutes } from '@kitwarden/contract/routes/imports';
 import { range } from 'es-toolkit';
-import { ZipFile } from 'yazl';
 import { createPdf } from '../../support/gear';
 import { expect, test } from '../../support/server-fixtures';
 import {
@@ -25,6 +22,7 @@ const EQUIVALENT_FILES = {
   tabs: CLEAN_CSV.replaceAll(',', '\t'),
   'padded cells': CLEAN_CSV.replaceAll(',', ' , '),
   'empty rows': CLEAN_CSV.replaceAll('\n', '\n\n,\n'),
+  'a million empty rows at its end': CLEAN_CSV + ',,,,,,\r\n'.repeat(1_000_000),
   'a title': `Gear, insured\n\n${CLEAN_CSV.replaceAll(',', ';')}`,
 };
 
@@ -111,11 +109,30 @@ test('UTF-16 without a byte-order mark is refused as UTF-8', async ({
   expect(response).toBeApiError('wrongEncoding');
 });
 
-test('an unclosed quote is refused with its row', async ({ owner }) => {
-  const response = await sendPreview(owner, `${CLEAN_CSV}"Bag,BG1\nMic,MC1`);
+for (const rowCount of [1, 4000]) {
+  test(`an unclosed quote above ${rowCount} rows is refused with its row`, async ({
+    owner,
+  }) => {
+    const rows = 'Shotgun microphone with a windshield,MC1000\n'.repeat(
+      rowCount,
+    );
 
-  expect(response).toBeApiError('unclosedQuote');
-  expect(response.body.values).toEqual({ row: 4 });
+    const response = await sendPreview(owner, `${CLEAN_CSV}"Bag,BG1\n${rows}`);
+
+    expect(response).toBeApiError('unclosedQuote');
+    expect(response.body.values).toEqual({ row: 4 });
+  });
+}
+
+test('quoted cells are read whole throughout a long file', async ({
+  owner,
+}) => {
+  const notes = range(3000).map(index => `"${index}";\n${'é'.repeat(100)}`);
+  const cells = notes.map(note => `"${note.replaceAll('"', '""')}"`);
+
+  const preview = await previewImport(owner, createColumnCsv('Notes', cells));
+
+  expect(listFieldValues(preview, 'notes')).toEqual(notes);
 });
 
 test('a row with more cells than the header has an error', async ({
@@ -133,19 +150,22 @@ test('a file with only a header is refused', async ({ owner }) => {
   expect(await sendPreview(owner, 'Name,Serial\n\n')).toBeApiError('noRows');
 });
 
-test('a row of more than 256 columns is refused', async ({ owner }) => {
-  const file = CLEAN_CSV + range(257).join();
+const OVERSIZED_ROWS = {
+  '256 columns': range(257).join(),
+  '32,767 characters in a cell': 'n'.repeat(32_768),
+  '65,535 characters in a line': `Bag${','.repeat(65_533)}`,
+  '100,000 lines': `${'""\n'.repeat(100_000)}Bag`,
+  '250,000 values': `${range(250).join()}\n`.repeat(1000),
+  '5,000,000 characters': `${'n'.repeat(5000)}\n`.repeat(1000),
+};
 
-  expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
-});
+for (const [limit, rows] of Object.entries(OVERSIZED_ROWS)) {
+  test(`a CSV with more than ${limit} is refused`, async ({ owner }) => {
+    const response = await sendPreview(owner, CLEAN_CSV + rows);
 
-test('a cell longer than a spreadsheet allows is refused', async ({
-  owner,
-}) => {
-  const file = CLEAN_CSV + 'n'.repeat(32_768);
-
-  expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
-});
+    expect(response).toBeApiError('spreadsheetTooLarge');
+  });
+}
 
 test('a PDF is refused', async ({ owner }) => {
   expect(await sendPreview(owner, createPdf())).toBeApiError(
@@ -168,7 +188,7 @@ test('5,000 rows are imported', async ({ owner }) => {
   expect(result).toEqual({ added: 5000, skipped: 0, invalid: 0 });
 });
 
-for (const rowCount of [5001, 200_000]) {
+for (const rowCount of [5001, 50_000]) {
   test(`a CSV of ${rowCount} rows is refused`, async ({ owner }) => {
     const file = createColumnCsv('Notes', range(rowCount));
 
@@ -232,12 +252,33 @@ test.describe('an .xlsx', () => {
     });
   });
 
-  test('of 5,001 rows is refused', async ({ owner }) => {
+  for (const rowCount of [5001, 10_001]) {
+    test(`of ${rowCount} rows is refused`, async ({ owner }) => {
+      const file = await createXlsx({
+        Gear: [
+          ['Name', 'Serial'],
+          ...range(rowCount).map(index => ['Lens', index]),
+        ],
+      });
+
+      const response = await sendPreview(owner, file);
+
+      expect(response).toBeApiError('tooManyRows');
+      expect(response.body.values).toEqual({ max: 5000 });
+    });
+  }
+
+  test('is read although another sheet has too many rows', async ({
+    owner,
+  }) => {
     const file = await createXlsx({
-      Gear: [...GEAR_ROWS, ...range(5000).map(index => ['Lens', index])],
+      Log: range(10_001).map(index => [index]),
+      Gear: GEAR_ROWS,
     });
 
-    expect(await sendPreview(owner, file)).toBeApiError('tooManyRows');
+    const preview = await previewImport(owner, file);
+
+    expect(listFieldValues(preview, 'name')).toEqual(['Flash']);
   });
 
   test('that is truncated is refused', async ({ owner }) => {
@@ -262,18 +303,12 @@ test.describe('an .xlsx', () => {
     expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
   });
 
-  test('that inflates to 600 MB is refused', async ({ owner }) => {
-    const megabyte = Buffer.alloc(1024 * 1024, ' ');
-    const zip = new ZipFile();
-    zip.addReadStream(
-      Readable.from(Array(600).fill(megabyte)),
-      'xl/worksheets/sheet1.xml',
-      { compressionLevel: 1 },
+  test('that inflates to more than 16 MB is refused', async ({ owner }) => {
+    const file = appendSheetXml(
+      await createXlsx({ Gear: GEAR_ROWS }),
+      ' '.repeat(16_000_000),
     );
-    zip.end();
 
-    const response = await sendPreview(owner, await buffer(zip.outputStream));
-
-    expect(response).toBeApiError('spreadsheetTooLarge');
+    expect(await sendPreview(owner, file)).toBeApiError('spreadsheetTooLarge');
   });
 });

@@ -38,7 +38,7 @@ test('serials are read through the marks that spreadsheets add', async ({
 test('a damaged serial is refused with its cause, and gets no own number', async ({
   owner,
 }) => {
-  const values = ['1,23457E+19', '1.23457E+19', '1E+15', '########', '#REF!'];
+  const values = ['1,23457E+19', '1.23457E+19', '1E+15'];
 
   const { rows } = await previewImport(owner, createSerialCsv(values), {
     assignOwnNumbers: true,
