@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { destination } from 'pino';
 import { startHttpServer } from './http/http-server';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
@@ -6,7 +7,11 @@ import { closeContext, openContext } from './open-context';
 import { parseSettings } from './settings';
 import { systemClock } from './time';
 
-const logger = createLogger('info');
+// Buffered, because one write for each request costs a twentieth of a check.
+const logger = createLogger(
+  'info',
+  destination({ sync: false, minLength: 4096, periodicFlush: 200 }),
+);
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);

@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { type UserRow, users } from '../accounts/tables';
 import type { UserContext } from '../context';
+import { batchLookups } from '../db/batch-lookups';
+import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/connection';
 import { cachePreparedQuery } from '../db/prepared-query';
 import { runIdempotently, type Transaction } from '../db/transaction';
@@ -11,23 +13,34 @@ import { sessions } from './tables';
 
 const TOKEN_BYTES = 32;
 
-const getSessionQuery = cachePreparedQuery(db =>
-  db
-    .select({ sessionId: sessions.id, user: users })
+// Every request makes this look-up, so under load it is worth batching.
+const getSessionLookup = cachePreparedQuery(db => {
+  const query = db
+    .select({
+      tokenHash: sessions.tokenHash,
+      sessionId: sessions.id,
+      user: users,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
-);
+    .where(isAnyOf(sessions.tokenHash, sql.placeholder('tokenHashes')))
+    .prepare('find_sessions');
+  return batchLookups(async tokenHashes => {
+    const rows = await query.execute({ tokenHashes });
+    return new Map(
+      rows.map(({ tokenHash, sessionId, user }) => [
+        tokenHash,
+        { sessionId, user },
+      ]),
+    );
+  });
+});
 
-export async function findSession(
+export function findSession(
   db: Queryable,
   token: string,
 ): Promise<{ sessionId: string; user: UserRow } | null> {
-  const [session] = await getSessionQuery(db).execute({
-    tokenHash: hashValue(token),
-  });
-  return session ?? null;
+  return getSessionLookup(db)(hashValue(token));
 }
 
 /** Returns the token, which is stored only as a hash. */

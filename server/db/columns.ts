@@ -1,4 +1,4 @@
-import { type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { type AnyPgColumn, customType } from 'drizzle-orm/pg-core';
 import type { Timestamp } from '../time';
 
@@ -14,6 +14,9 @@ export function isOneOf(column: AnyPgColumn, values: readonly string[]): SQL {
 }
 
 /** Like `inArray`, with one parameter however long `values` is. */
-export function isAnyOf(column: AnyPgColumn, values: readonly string[]): SQL {
+export function isAnyOf(
+  column: AnyPgColumn,
+  values: readonly string[] | Placeholder,
+): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }

@@ -9,6 +9,8 @@ const KEEPALIVE_DELAY_SECONDS = 10;
 const SESSION_SETTINGS = [
   'TimeZone=UTC',
   'DateStyle=ISO',
+  // Stale statistics can make a sync page look costly enough to compile.
+  'jit=off',
   // By default a host that vanishes would keep its users locked for two hours.
   `tcp_keepalives_idle=${KEEPALIVE_DELAY_SECONDS}`,
   `tcp_keepalives_interval=${KEEPALIVE_DELAY_SECONDS}`,

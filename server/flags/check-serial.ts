@@ -5,7 +5,11 @@ import { omit, partition } from 'es-toolkit';
 import { assertNotSuspended } from '../accounts/profile';
 import type { UserContext } from '../context';
 import { cachePreparedQuery } from '../db/prepared-query';
-import { enforceRateLimit } from '../rate-limits/rate-limiter';
+import {
+  assertHitAdmitted,
+  buildHitSubquery,
+  getHitValues,
+} from '../rate-limits/rate-limiter';
 import { recordFlagChecks } from './flag-activity';
 import { flagIndex } from './tables';
 
@@ -13,11 +17,16 @@ const MAX_RESULTS = 200;
 
 // Equal serials share a similarity key too, so one index scan finds both kinds.
 // They sort first, so the limit can never turn "Flagged" into "Not flagged".
-const getLookupQuery = cachePreparedQuery(db =>
-  db
-    .select(omit(getTableColumns(flagIndex), ['similarityKey']))
-    .from(flagIndex)
-    .where(eq(flagIndex.similarityKey, sql.placeholder('similarityKey')))
+const getCheckQuery = cachePreparedQuery(db => {
+  const hit = buildHitSubquery(db);
+  return db
+    .with(hit)
+    .select({ entry: omit(getTableColumns(flagIndex), ['similarityKey']) })
+    .from(hit)
+    .leftJoin(
+      flagIndex,
+      eq(flagIndex.similarityKey, sql.placeholder('similarityKey')),
+    )
     .orderBy(
       desc(eq(flagIndex.serialNorm, sql.placeholder('serialNorm'))),
       desc(
@@ -26,8 +35,8 @@ const getLookupQuery = cachePreparedQuery(db =>
       desc(flagIndex.date),
     )
     .limit(MAX_RESULTS)
-    .prepare('find_flags_by_similarity_key'),
-);
+    .prepare('check_serial');
+});
 
 /** Both values of `query` are already normalised. */
 export async function checkSerial(
@@ -36,12 +45,14 @@ export async function checkSerial(
 ): Promise<CheckResult> {
   const { db, clock, user } = context;
   assertNotSuspended(user);
-  await enforceRateLimit(db, 'checks', user.id, clock.getNow());
-
-  const entries = await getLookupQuery(db).execute({
-    ...query,
+  const rows = await getCheckQuery(db).execute({
     similarityKey: getSimilarityKey(query.serialNorm),
+    ...getHitValues('checks', user.id, clock.getNow()),
+    ...query,
   });
+  assertHitAdmitted('checks', rows);
+
+  const entries = rows.flatMap(row => row.entry ?? []);
   const publicFlags = entries.map(({ manufacturerNorm, ...entry }) => ({
     ...entry,
     manufacturerDiffers:

@@ -96,7 +96,7 @@ async function authenticateRequest(
   const idempotencyKey = key
     ? hashValue(`${request.method} ${request.path} ${key}`)
     : null;
-  return { ...context, ...session, idempotencyKey };
+  return { idempotencyKey, ...session, ...context };
 }
 
 async function sendOutput(

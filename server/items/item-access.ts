@@ -3,7 +3,7 @@ import {
   getEditError,
   type ItemStatus,
 } from '@kitwarden/contract/status';
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/connection';
 import { flags, incidents } from '../flags/tables';
@@ -15,7 +15,7 @@ import { items, loans } from './tables';
 export type OwnedItem = typeof items.$inferSelect & { status: ItemStatus };
 
 /** The owner's items, without the deleted ones. */
-export function isOwnedBy(ownerId: string): SQL {
+export function isOwnedBy(ownerId: string | Placeholder): SQL {
   return sql`${items.ownerId} = ${ownerId} and ${items.deletedAt} is null`;
 }
 

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@kitwarden/contract/errors';
 import { MAX_CHECKS_PER_HOUR } from '@kitwarden/contract/limits';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type WithSubquery } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/connection';
 import { cachePreparedQuery } from '../db/prepared-query';
@@ -49,25 +49,48 @@ const RATE_LIMITS = {
 
 type RateLimitName = keyof typeof RATE_LIMITS;
 
-// A rolling window in one statement: the row keeps the latest `maxHits` hits, and
-// a new one is admitted once the oldest has expired. The row lock makes it exact.
-const getHitQuery = cachePreparedQuery(db => {
+/**
+ * A rolling window in one statement: the row keeps the latest `maxHits` hits, and
+ * a new one is admitted once the oldest has expired. The row lock makes it exact.
+ *
+ * The result has one row if the hit was admitted and none if not, so a query
+ * that selects from it is limited without a round trip of its own.
+ */
+export function buildHitSubquery(db: Queryable): WithSubquery<'hit'> {
   const maxHits = sql`${sql.placeholder('maxHits')}::int`;
-  return db
-    .insert(rateLimits)
-    .values({
-      subject: sql.placeholder('subject'),
-      name: sql.placeholder('name'),
-      expiries: sql`array[${sql.placeholder('expiry')}::timestamptz]`,
-    })
-    .onConflictDoUpdate({
-      target: [rateLimits.subject, rateLimits.name],
-      set: {
-        expiries: sql`(excluded.expiries || ${rateLimits.expiries})[1:${maxHits}]`,
-      },
-      setWhere: sql`coalesce(${rateLimits.expiries}[${maxHits}] <= ${sql.placeholder('now')}, true)`,
-    })
-    .prepare('record_rate_limit_hit');
+  return db.$with('hit').as(
+    db
+      .insert(rateLimits)
+      .values({
+        subject: sql.placeholder('subject'),
+        name: sql.placeholder('name'),
+        expiries: sql`array[${sql.placeholder('expiry')}::timestamptz]`,
+      })
+      .onConflictDoUpdate({
+        target: [rateLimits.subject, rateLimits.name],
+        set: {
+          expiries: sql`(excluded.expiries || ${rateLimits.expiries})[1:${maxHits}]`,
+        },
+        setWhere: sql`coalesce(${rateLimits.expiries}[${maxHits}] <= ${sql.placeholder('now')}, true)`,
+      })
+      .returning({ name: rateLimits.name }),
+  );
+}
+
+/** The values for the placeholders of `buildHitSubquery`. */
+export function getHitValues(
+  name: RateLimitName,
+  subject: string,
+  now: Timestamp,
+): Record<string, string | number> {
+  const { maxHits, windowHours } = RATE_LIMITS[name];
+  const expiry = addTime(now, windowHours, 'hour');
+  return { subject, name, maxHits, expiry, now };
+}
+
+const getHitQuery = cachePreparedQuery(db => {
+  const hit = buildHitSubquery(db);
+  return db.with(hit).select().from(hit).prepare('record_rate_limit_hit');
 });
 
 /** Counts one hit, or throws the limit's error. A refused hit is not counted. */
@@ -77,17 +100,14 @@ export async function enforceRateLimit(
   subject: string,
   now: Timestamp,
 ): Promise<void> {
-  const { maxHits, windowHours, error } = RATE_LIMITS[name];
-  const expiry = addTime(now, windowHours, 'hour');
-  const { rowCount } = await getHitQuery(db).execute({
-    subject,
-    name,
-    maxHits,
-    expiry,
-    now,
-  });
-  if (rowCount === 0) {
-    throw new ApiError(error);
+  const rows = await getHitQuery(db).execute(getHitValues(name, subject, now));
+  assertHitAdmitted(name, rows);
+}
+
+/** `rows` were selected from `buildHitSubquery`. */
+export function assertHitAdmitted(name: RateLimitName, rows: unknown[]): void {
+  if (rows.length === 0) {
+    throw new ApiError(RATE_LIMITS[name].error);
   }
 }
 

@@ -20,7 +20,12 @@ const owners = alias(users, 'owners');
 const checkers = alias(users, 'checkers');
 
 export function toMessage(
-  { id, text, sentAt, senderRole }: typeof messages.$inferSelect,
+  {
+    id,
+    text,
+    sentAt,
+    senderRole,
+  }: Omit<Message, 'outgoing'> & { senderRole: ThreadRole },
   readerRole: ThreadRole,
 ): Message {
   return { id, text, sentAt, outgoing: senderRole === readerRole };
@@ -30,12 +35,21 @@ export async function findThreads(
   { db, user }: UserContext,
   ...conditions: (SQL | undefined)[]
 ): Promise<{ threads: Thread[]; nextCursor: string | null }> {
+  // Lateral, because the planner underestimates a plain join and scans every user.
+  const latestMessage = db
+    .select()
+    .from(messages)
+    .where(eq(messages.threadId, threads.id))
+    .orderBy(desc(messages.sequence))
+    .limit(1)
+    .as('latest_message');
+  const { id, text, sentAt, senderRole } = latestMessage;
   const { rows, nextCursor } = splitPage(
     await db
       .select({
         sequence: threads.lastMessageSequence,
         thread: threads,
-        lastMessage: messages,
+        lastMessage: { id, text, sentAt, senderRole },
         flag: { active: flags.active, subject: flags.subject },
         itemId: items.id,
         ownerAlias: owners.alias,
@@ -43,13 +57,7 @@ export async function findThreads(
         blockId: blocks.id,
       })
       .from(threads)
-      .innerJoin(
-        messages,
-        and(
-          eq(messages.threadId, threads.id),
-          eq(messages.sequence, threads.lastMessageSequence),
-        ),
-      )
+      .crossJoinLateral(latestMessage)
       .leftJoin(flags, eq(flags.id, threads.flagId))
       .leftJoin(items, and(eq(items.id, flags.itemId), isOwnedBy(user.id)))
       .leftJoin(owners, eq(owners.id, threads.ownerId))

@@ -1,10 +1,32 @@
 import { accountRoutes } from '@kitwarden/contract/routes/accounts';
+import { runConcurrently } from '../../support/concurrency';
 import { expect, test } from '../../support/server-fixtures';
-import { generateEmail } from '../../support/test-client';
+import { createTestClient, generateEmail } from '../../support/test-client';
 
 function sendProfile(user, body, idempotencyKey = undefined) {
   return user.sendRequest(accountRoutes.updateUser, { body, idempotencyKey });
 }
+
+test('concurrent requests each get their own user, and an unknown token gets none', async ({
+  server,
+  owner,
+  checker,
+}) => {
+  const clients = [
+    owner,
+    checker,
+    createTestClient(server.url, 'unknown-token'),
+  ];
+  const getClient = index => clients[index % clients.length];
+
+  const responses = await runConcurrently(60, index =>
+    getClient(index).sendRequest(accountRoutes.getUser),
+  );
+
+  responses.forEach(({ body }, index) =>
+    expect(body.id).toBe(getClient(index).id),
+  );
+});
 
 test('an update changes only the fields that are sent', async ({ owner }) => {
   await sendProfile(owner, { language: 'hu' });
