@@ -26,7 +26,7 @@ export const signInCodeSchema = z
   .overwrite(code => code.replace(/[\s-]/g, ''))
   .refine(code => SIGN_IN_CODE.test(code), withErrorCode('invalidSignInCode'));
 
-export const aliasSchema = createTextSchema(MAX_LENGTH.alias)
+const aliasSchema = createTextSchema(MAX_LENGTH.alias)
   .min(MIN_LENGTH.alias)
   // Other users read an alias inside a sentence, which these could reshape.
   .refine(

@@ -11,10 +11,8 @@ import { AboveTabBarContext } from '../components/common/screen';
 import { useIsWideLayout } from '../hooks/use-layout';
 import { SettingsScreen } from '../screens/main/settings/settings-screen';
 import type { TabParams } from '../types/navigation';
-import { CheckTab } from './check-tab';
-import { GearTab } from './gear-tab';
-import { InboxTab } from './inbox-tab';
 import { TabBar } from './tab-bar';
+import { CheckTab, GearTab, InboxTab } from './tab-stacks';
 import { useNotifications } from './use-notifications';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -30,3 +30,12 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/*
+ * A covered screen keeps its layout, as it does on iOS. With `display: none` a
+ * list measures its rows as 0 high, and renders all of them to fill its window.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -7,7 +7,7 @@ import { useColors } from '../../theme/theme-context';
 import { AppText } from '../common/app-text';
 import { Card } from '../common/card';
 import { Icon } from '../common/icon';
-import { StoredPhoto } from '../files/stored-photo';
+import { StoredPhoto } from '../files/photos';
 import { CATEGORY_ICONS } from './item-appearance';
 
 interface GearCardProps {

@@ -14,7 +14,7 @@ import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { Icon } from '../common/icon';
 import { Touchable } from '../common/touchable';
-import { StoredPhoto } from '../files/stored-photo';
+import { StoredPhoto } from '../files/photos';
 
 const DOT_SIZE = 6;
 const ACTIVE_DOT_WIDTH = 16;

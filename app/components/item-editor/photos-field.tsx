@@ -1,37 +1,19 @@
 import { MAX_PHOTOS_PER_ITEM } from '@kitwarden/contract/limits';
-import { useQuery } from '@tanstack/react-query';
 import { union, without } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
-import { useDevice } from '../../store/app-context';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/theme-context';
 import { AppText } from '../common/app-text';
 import { Badge } from '../common/badge';
 import { Icon } from '../common/icon';
 import { Touchable } from '../common/touchable';
-import { StoredPhoto } from '../files/stored-photo';
+import { PickedPhoto, StoredPhoto } from '../files/photos';
 import { useAttachmentPicker } from '../files/use-attachment-picker';
 import { showMenu } from '../sheets/menu-sheet';
 import type { ItemFormControl } from './item-form';
-
-function PickedPhoto({ path }: { path: string }): ReactElement | null {
-  const { files } = useDevice();
-  const { data: uri } = useQuery({
-    queryKey: ['pickedFile', path],
-    queryFn: () => files.getUri(path),
-  });
-  return uri ? (
-    <Image
-      aria-hidden
-      source={{ uri }}
-      accessibilityIgnoresInvertColors
-      style={StyleSheet.absoluteFill}
-    />
-  ) : null;
-}
 
 export function PhotosField({
   control,
