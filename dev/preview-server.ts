@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { InlineConfig, PreviewServer, ViteDevServer } from 'vite';
+import type { InlineConfig, Logger, PreviewServer, ViteDevServer } from 'vite';
 import { createPdfPrinter } from './pdf-printer';
 
 const BASE_CONFIG: InlineConfig = {
@@ -21,6 +21,18 @@ interface PreviewOptions {
   isPrebuilt: boolean;
 }
 
+/** Closing a tab resets its proxied socket, which Vite would log with a stack trace. */
+function ignoreClientDisconnects(logger: Logger): Logger {
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/ECONNRESET|EPIPE/.test(message)) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 // Vite is an ES module, hence the dynamic imports.
 
 export async function buildPreview(): Promise<void> {
@@ -33,7 +45,7 @@ export async function startPreview({
   port,
   isPrebuilt,
 }: PreviewOptions): Promise<Preview> {
-  const { createServer, preview } = await import('vite');
+  const { createLogger, createServer, preview } = await import('vite');
   const pdfPrinter = createPdfPrinter();
 
   function mountPdfPrinter(server: ViteDevServer | PreviewServer): void {
@@ -52,6 +64,9 @@ export async function startPreview({
   };
   const config: InlineConfig = {
     ...BASE_CONFIG,
+    customLogger: ignoreClientDisconnects(
+      createLogger(BASE_CONFIG.logLevel, { allowClearScreen: false }),
+    ),
     server: serverOptions,
     preview: serverOptions,
     plugins: [

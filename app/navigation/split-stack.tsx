@@ -5,13 +5,15 @@ import { LIST_PANE_WIDTH } from '../theme/metrics';
 import { useColors } from '../theme/theme-context';
 import { Stack, STACK_OPTIONS } from './stack';
 
+interface DetailParams {
+  itemId?: string;
+  threadId?: string;
+}
+
 interface SplitStackProps {
   listRouteName: 'GearList' | 'Inbox';
   /** `openParams` are those of the detail screen that shows beside the list. */
-  renderList: (openParams?: {
-    itemId?: string;
-    threadId?: string;
-  }) => ReactElement;
+  renderList: (openParams?: DetailParams) => ReactElement;
   /** Shown beside the list while nothing is open. */
   placeholder: ReactElement;
   /** The `Stack.Screen` of the detail. */
@@ -37,7 +39,7 @@ export function SplitStack({
         <View style={styles.panes}>
           {isWideLayout && (
             <View style={[styles.listPane, { borderColor: colors.hairline }]}>
-              {renderList(state.routes.at(-1)?.params)}
+              {renderList(state.routes.at(-1)?.params as DetailParams)}
             </View>
           )}
           <View style={styles.detailPane}>{screens}</View>
