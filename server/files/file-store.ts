@@ -50,13 +50,14 @@ async function createDurably(
 
 export async function openFileStore(rootDirectory: string): Promise<FileStore> {
   const incomingDirectory = path.resolve(rootDirectory, 'incoming');
+  const storedDirectory = path.resolve(rootDirectory, 'stored');
   await mkdir(incomingDirectory, { recursive: true });
+  await mkdir(storedDirectory, { recursive: true });
 
   // The two-character prefix keeps each directory small.
   const getPath = (storageKey: string, variant: FileVariant): string =>
-    path.resolve(
-      rootDirectory,
-      'stored',
+    path.join(
+      storedDirectory,
       storageKey.slice(0, 2),
       `${storageKey}.${variant}`,
     );
