@@ -72,8 +72,23 @@ export function parseAmount(
   const readings = marks.flatMap(mark => readDecimal(digits, mark) ?? []);
   const grouped = readings.find(reading => !reading.includes('.'));
   const fractional = readings.find(reading => reading.includes('.'));
-  if (grouped && fractional && !WHOLE_UNIT_CURRENCIES.includes(currency)) {
+  const isWholeUnit = WHOLE_UNIT_CURRENCIES.includes(currency);
+  if (grouped && fractional && !isWholeUnit) {
     return { kind: 'ambiguous', grouped, fractional };
+  }
+  // "1249.900 Ft" lacks a group separator far more often than it has decimals.
+  if (
+    !grouped &&
+    fractional &&
+    isWholeUnit &&
+    !context.decimalMark &&
+    /\.\d{3}$/.test(fractional)
+  ) {
+    return {
+      kind: 'ambiguous',
+      grouped: fractional.replace('.', ''),
+      fractional,
+    };
   }
   const amount = grouped ?? fractional;
   return amount

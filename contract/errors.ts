@@ -33,6 +33,7 @@ export const ERRORS = {
     400,
     'This is not a serial. If the gear has none, give it an own number.',
   ],
+  severalSerials: [400, 'Enter one serial at a time.'],
   invalidAmount: [400, 'Enter an amount such as 1299.50.'],
   ambiguousAmount: [
     400,
@@ -58,6 +59,10 @@ export const ERRORS = {
   itemReadOnly: [409, 'This item is read-only while its transfer is pending.'],
   itemArchived: [409, 'This item is archived and read-only.'],
   alreadyLent: [409, 'This item is already lent.'],
+  flaggedSinceDeletion: [
+    409,
+    'This item has since been reported lost or stolen, so it was not deleted.',
+  ],
   limitReached: [409, 'The limit of {{max}} has been reached.'],
   itemDeleted: [410, 'This item has been deleted.'],
   itemTransferred: [410, 'This item has been transferred to its new owner.'],
@@ -124,7 +129,7 @@ export const ERRORS = {
   invalidRows: [422, 'Some rows have errors. Fix them, or leave them out.'],
   spreadsheetTooLarge: [
     413,
-    'This spreadsheet is too large to read. Copy the gear into smaller files of at most 5,000 rows, and import those.',
+    'This spreadsheet is too large to read. Copy the gear into smaller files, and import those.',
   ],
   noRows: [422, 'The file has no rows to import.'],
   unreadablePhoto: [415, 'This file is not a JPEG, HEIC or RAW photo.'],

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { timestampSchema } from './dates';
+import { documentFieldsSchema } from './files';
 import { flagTypeSchema } from './flags';
 import { idSchema } from './ids';
 import { itemFieldNameSchema, itemFieldsSchema } from './item-fields';
+import { loanFieldsSchema } from './loans';
+import { serviceFieldsSchema } from './services';
 
 export const HISTORY_KINDS = [
   'created',
@@ -21,8 +24,16 @@ const historyDetailsSchema = z.object({
   /** The user's own text: a borrower, a service description or a document title. */
   summary: z.string().optional(),
   flagType: flagTypeSchema.optional(),
-  /** The values that an `edited` event replaced. */
-  previousValues: itemFieldsSchema.partial().optional(),
+  /** The values that an `edited` event replaced, in the item or in one of its entries. */
+  previousValues: z
+    .object({
+      ...itemFieldsSchema.shape,
+      ...loanFieldsSchema.shape,
+      ...serviceFieldsSchema.shape,
+      ...documentFieldsSchema.shape,
+    })
+    .partial()
+    .optional(),
 });
 export type HistoryDetails = z.infer<typeof historyDetailsSchema>;
 
@@ -33,6 +44,7 @@ export const historyEventSchema = z.object({
   at: timestampSchema,
   /** For `transferred`, the former owner. Null once that account is deleted. */
   actorAlias: z.string().nullable(),
+  /** Only the item's own fields. */
   changedFields: z.array(itemFieldNameSchema),
   /** Private to the owner who caused the event: a transfer sets it to null. */
   details: historyDetailsSchema.nullable(),

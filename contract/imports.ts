@@ -21,6 +21,14 @@ export const COLUMN_TARGETS = [
 const columnTargetSchema = z.enum(COLUMN_TARGETS);
 export type ColumnTarget = z.infer<typeof columnTargetSchema>;
 
+/** The targets that several columns can share. */
+export const REPEATABLE_TARGETS: ColumnTarget[] = [
+  'serials',
+  'kit',
+  'notes',
+  'ignored',
+];
+
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 

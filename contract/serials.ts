@@ -35,12 +35,19 @@ function foldLookalikes(text: string): string {
 // Longest first, so that "SERIALNUMBER" is not cut short at "SERIAL".
 const LABELS = [
   'SERIALNUMBER',
+  'SERIENNUMMER',
   'SOROZATSZAM',
   'SZERIASZAM',
   'GYARISZAM',
+  'SERIALNUM',
+  'GYARISZ',
+  'SORSZAM',
   'SERIAL',
+  'SERIEN',
+  'BODY',
   'GYSZ',
   'SER',
+
   'SN',
   'NO',
   'NR',
@@ -49,19 +56,36 @@ const LEADING_LABELS_AND_ZEROS = new RegExp(
   `^(?:${LABELS.map(foldLookalikes).join('|')}|0)+`,
 );
 
+/** What a box prints or encodes around the serial, which is the first group. */
+const BOX_LABEL_FORMATS = [
+  // GS1: an optional product number in field 01, then the serial in field 21.
+  /^(?:\(01\)\d{14})?\(21\)([^(]+)/,
+  /^01\d{14}21(.+)$/,
+  // Sony: S01-1234567-A.
+  /^S[0O][1IL](\w{7})[A-Z]$/,
+];
+
+/** The serial as it appears on the gear itself. `serial` must be normalised. */
+export function removeBoxLabelFormat(serial: string): string {
+  const match = BOX_LABEL_FORMATS.map(format => format.exec(serial)).find(
+    Boolean,
+  );
+  return match?.[1] ?? serial;
+}
+
+const REMARKS = /^N°|\(\D*\)/g;
+
 /**
  * Two serials are similar when their keys are equal: they differ only by
  * look-alike characters, leading zeros, punctuation or a label such as "S/N".
  * Edit distance is avoided on purpose, because serials are sequential and a
- * neighbouring number belongs to someone else's gear.
+ * neighbouring number belongs to someone else's gear. `serial` must be normalised.
  */
 export function getSimilarityKey(serial: string): string {
-  const folded = foldLookalikes(serial);
-  return (
-    folded.replace(LEADING_LABELS_AND_ZEROS, '') ||
-    folded ||
-    normalizeSerial(serial)
+  const folded = foldLookalikes(
+    removeBoxLabelFormat(serial).replace(REMARKS, ''),
   );
+  return folded.replace(LEADING_LABELS_AND_ZEROS, '') || folded || serial;
 }
 
 const PLACEHOLDER_WORDS = new Set([
@@ -109,9 +133,18 @@ function hasValidLength(serial: string): boolean {
   );
 }
 
+/** "6012345,7012345" would match neither of its serials. */
+function isSingleSerial(serial: string): boolean {
+  const parts = serial
+    .split(/[,;]/)
+    .filter(part => /\d/.test(part) && part.length > MIN_LENGTH.serial);
+  return parts.length < 2;
+}
+
 /** A serial to check. The output is normalised. */
 export const serialQuerySchema = storableStringSchema
   .overwrite(normalizeSerial)
+  .refine(isSingleSerial, withErrorCode('severalSerials'))
   .refine(hasValidLength, withErrorCode('serialLength'));
 
 /** A serial to store. The output is normalised. */

@@ -46,7 +46,7 @@ export function getEditError(item: ItemState): EditError | null {
   return item.status === 'transferPending' ? 'itemReadOnly' : null;
 }
 
-/** A pending transfer is no obstacle: flagging cancels it. */
+/** A pending transfer is allowed, because flagging cancels it. */
 export function getFlagError(
   item: ItemState,
 ): 'itemArchived' | 'alreadyFlagged' | null {

@@ -4,6 +4,7 @@ import {
   BRAND_MARK_PATH,
   BRAND_MARK_VIEW_BOX,
 } from '../app/assets/brand-mark-path';
+import { PALETTES } from '../app/theme/palette';
 
 const CATALOG_DIRECTORY = path.resolve('ios/Kitwarden/Images.xcassets');
 const ICON_PIXELS = 1024;
@@ -14,14 +15,18 @@ const SCREEN_SCALES = [2, 3];
 // The App Store requires an opaque default icon. iOS draws its own background
 // behind the dark icon, and colours the greyscale tinted one.
 const ICONS = [
-  { appearance: 'light', color: '#ffffff', background: '#08820e' },
-  { appearance: 'dark', color: '#3ad04b', background: null },
+  {
+    appearance: 'light',
+    color: '#ffffff',
+    background: PALETTES.light.primaryFill,
+  },
+  { appearance: 'dark', color: PALETTES.dark.accent, background: null },
   { appearance: 'tinted', color: '#ffffff', background: '#000000' },
 ];
 
 const LAUNCH_MARKS = [
-  { appearance: 'light', color: '#06700b' },
-  { appearance: 'dark', color: '#3ad04b' },
+  { appearance: 'light', color: PALETTES.light.accent },
+  { appearance: 'dark', color: PALETTES.dark.accent },
 ];
 
 function createMarkSvg(

@@ -5,7 +5,8 @@ import {
 } from '@kitwarden/contract/errors';
 
 /** The server's codes, and those that only the device can report. */
-export type RequestErrorCode = ErrorCode | 'offline' | 'localFileMissing';
+export type RequestErrorCode =
+  ErrorCode | 'offline' | 'localFileMissing' | 'changeRefused';
 
 export interface RequestProblem {
   code: RequestErrorCode;

@@ -18,7 +18,11 @@ export function sendChange(
         options,
       );
     case 'deleteItem':
-      return api.callRoute(itemRoutes.deleteItem, { params }, options);
+      return api.callRoute(
+        itemRoutes.deleteItem,
+        { params, query: { unlessFlagged: String(!change.wasFlagged) } },
+        options,
+      );
     case 'addPhoto':
       return api.callRoute(
         fileRoutes.uploadFile,
@@ -32,6 +36,12 @@ export function sendChange(
           params,
           body: { id: change.file.fileKey, kind: 'document', ...change.fields },
         },
+        options,
+      );
+    case 'editDocument':
+      return api.callRoute(
+        fileRoutes.updateDocument,
+        { params: { ...params, fileKey: change.fileKey }, body: change.fields },
         options,
       );
     case 'setCoverPhoto':

@@ -89,6 +89,11 @@ function applyToItem(item: Item, change: ItemEdit, queuedAt: string): Item {
       };
       return { ...item, documents: prependOnce(documents, added) };
     }
+    case 'editDocument':
+      return {
+        ...item,
+        documents: updateById(documents, change.fileKey, change.fields),
+      };
     case 'deleteFile':
       return {
         ...item,

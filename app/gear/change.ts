@@ -16,10 +16,11 @@ export interface QueuedFile {
 export type ItemChange = { itemId: string } & (
   | { kind: 'createItem'; fields: ItemFields }
   | { kind: 'editItem'; fields: Partial<ItemFields> }
-  | { kind: 'deleteItem' }
+  | { kind: 'deleteItem'; wasFlagged: boolean }
   | { kind: 'addPhoto'; file: QueuedFile }
   | { kind: 'setCoverPhoto'; fileKey: string }
   | { kind: 'addDocument'; file: QueuedFile; fields: DocumentFields }
+  | { kind: 'editDocument'; fileKey: string; fields: Partial<DocumentFields> }
   | { kind: 'deleteFile'; fileKey: string }
   | { kind: 'createLoan'; loanId: string; fields: LoanFields }
   | { kind: 'editLoan'; loanId: string; fields: Partial<LoanFields> }
@@ -34,3 +35,17 @@ export type KitChange = { kitId: string } & (
 
 /** Something that the user did, which applies locally at once and is sent later. */
 export type Change = ItemChange | KitChange;
+
+export type ChangeMatcher = (change: Change) => boolean;
+
+export function matchItemChanges(itemId: string): ChangeMatcher {
+  return change => 'itemId' in change && change.itemId === itemId;
+}
+
+/** Matches the changes to the items' own fields, such as their serials. */
+export function matchFieldChanges(itemIds: string[]): ChangeMatcher {
+  const matchedIds = new Set(itemIds);
+  return change =>
+    (change.kind === 'createItem' || change.kind === 'editItem') &&
+    matchedIds.has(change.itemId);
+}

@@ -1,6 +1,7 @@
 import type { Category } from '@kitwarden/contract/categories';
 import type { CalendarDate } from '@kitwarden/contract/dates';
 import type { Item } from '@kitwarden/contract/items';
+import type { Currency } from '@kitwarden/contract/money';
 import { getSimilarityKey, normalizeSerial } from '@kitwarden/contract/serials';
 import type { ItemStatus } from '@kitwarden/contract/status';
 import { foldText } from '@kitwarden/contract/text';
@@ -15,6 +16,8 @@ export interface ItemFilter {
   category: Category | null;
   kitId: string | null;
   status: ItemStatus | null;
+  /** Only the items that have a price in it. */
+  currency: Currency | null;
   attention: AttentionReason | null;
 }
 
@@ -23,6 +26,7 @@ export const EMPTY_FILTER: ItemFilter = {
   category: null,
   kitId: null,
   status: null,
+  currency: null,
   attention: null,
 };
 
@@ -38,11 +42,18 @@ interface SearchEntry {
 // Items are immutable, so each is folded once and not at every keystroke.
 const searchEntries = new WeakMap<Item, SearchEntry>();
 
+/** Without separators, so that "xt5" finds "X-T5" and "70-200" finds "70–200". */
+function foldSearchText(text: string): string {
+  return foldText(normalizeSerial(text));
+}
+
 function getSearchEntry(item: Item): SearchEntry {
   let entry = searchEntries.get(item);
   if (!entry) {
     entry = {
-      text: foldText(`${item.name}\n${item.manufacturer} ${item.model}`),
+      text: [item.name, item.manufacturer + item.model]
+        .map(foldSearchText)
+        .join(' '),
       sortName: foldText(item.name).replace(/\d+/g, digits =>
         digits.padStart(SORTED_DIGIT_COUNT, '0'),
       ),
@@ -54,18 +65,14 @@ function getSearchEntry(item: Item): SearchEntry {
 }
 
 function createQueryMatcher(query: string): (item: Item) => boolean {
-  const words = foldText(query).match(/\S+/g);
-  if (!words) {
-    return () => true;
-  }
+  const words = query.split(/\s+/).map(foldSearchText);
   const serialPart = normalizeSerial(query);
-  const similarityKey = getSimilarityKey(query);
+  const similarityKey = getSimilarityKey(serialPart);
   return item => {
     const { text, similarityKeys } = getSearchEntry(item);
     return (
       words.every(word => text.includes(word)) ||
-      (serialPart !== '' &&
-        item.serials.some(serial => serial.includes(serialPart))) ||
+      item.serials.some(serial => serial.includes(serialPart)) ||
       similarityKeys.includes(similarityKey)
     );
   };
@@ -76,13 +83,15 @@ export function filterItems(
   filter: ItemFilter,
   today: CalendarDate,
 ): Item[] {
-  const { category, kitId, status, attention } = filter;
+  const { category, kitId, status, currency, attention } = filter;
   const matchesQuery = createQueryMatcher(filter.query);
   return items.filter(
     item =>
       (category === null || item.category === category) &&
       (kitId === null || item.kitIds.includes(kitId)) &&
       (status === null || item.status === status) &&
+      (currency === null ||
+        (item.currency === currency && item.price !== null)) &&
       (attention === null || needsAttention(item, attention, today)) &&
       matchesQuery(item),
   );

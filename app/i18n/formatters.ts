@@ -84,7 +84,7 @@ function createFormatters(language: Language): Formatters {
     formatDecimal,
     formatMoney,
     formatPrice: (amount, currency) =>
-      amount && currency && formatMoney({ amount, currency }),
+      amount && currency ? formatMoney({ amount, currency }) : null,
     // Three decimals would read as a thousands group, so they get a fourth.
     formatAmountInput: amount =>
       amount

@@ -9,6 +9,7 @@ import { OverviewScreen } from '../screens/main/gear/overview-screen';
 import { PhotoScreen } from '../screens/main/gear/photo-screen';
 import { TransferAcceptScreen } from '../screens/main/gear/transfer-accept-screen';
 import { TransferScreen } from '../screens/main/gear/transfer-screen';
+import { ThreadScreen } from '../screens/main/inbox/thread-screen';
 import { ArchivedItemsScreen } from '../screens/main/settings/archived-items-screen';
 import { BlockedUsersScreen } from '../screens/main/settings/blocked-users-screen';
 import { DeletedItemsScreen } from '../screens/main/settings/deleted-items-screen';
@@ -49,6 +50,7 @@ export function MainNavigator({
             name="TransferAccept"
             component={TransferAcceptScreen}
           />
+          <Stack.Screen name="Thread" component={ThreadScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="DeletedItems" component={DeletedItemsScreen} />
           <Stack.Screen name="ArchivedItems" component={ArchivedItemsScreen} />

@@ -101,7 +101,7 @@ const STYLES = html`<style>
     font-family: Menlo, monospace;
     font-size: 9pt;
   }
-  .facts th {
+  .properties th {
     width: 30%;
   }
   .multiline {

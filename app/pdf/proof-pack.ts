@@ -8,11 +8,11 @@ import { renderItemTable } from './item-table';
 import { renderDocument } from './page-layout';
 import type { PdfLocale } from './pdf-locale';
 
-type Fact = [label: string, value: Html | string | null];
+type Property = [label: string, value: Html | string | null];
 
-/** Leaves out the facts that have no value. */
-function renderFacts(facts: Fact[]): Html {
-  const rows = facts.map(
+/** Leaves out the properties that have no value. */
+function renderProperties(properties: Property[]): Html {
+  const rows = properties.map(
     ([label, value]) =>
       value &&
       html`<tr>
@@ -20,7 +20,7 @@ function renderFacts(facts: Fact[]): Html {
         <td class="multiline">${value}</td>
       </tr>`,
   );
-  return html`<table class="facts">
+  return html`<table class="properties">
     ${rows}
   </table>`;
 }
@@ -33,7 +33,7 @@ function renderIncident(
   const itemNumbers = items.flatMap((item, index) =>
     item.flag?.incidentId === flag.incidentId ? index + 1 : [],
   );
-  const facts = renderFacts([
+  const properties = renderProperties([
     [t('fields.date'), formatDate(flag.date)],
     [t('flag.place'), flag.place],
     [t('flag.reportRef'), flag.reportRef],
@@ -48,14 +48,14 @@ function renderIncident(
   ]);
   return html`<section class="incident">
     <h2>${t(`flag.reportedAs.${flag.type}`)}</h2>
-    ${facts}
+    ${properties}
   </section>`;
 }
 
-function getSerialFacts(
+function getSerialProperties(
   { t, formatTimestampDate }: PdfLocale,
   item: Item,
-): Fact[] {
+): Property[] {
   return item.serials.map(serial => {
     const record = item.serialRecords.find(
       candidate => candidate.serial === serial,
@@ -97,10 +97,10 @@ function renderRecord(
       invoices.has(fileKey) && t('pdf.attached'),
     ),
   );
-  const facts = renderFacts([
+  const properties = renderProperties([
     [t('fields.category'), t(`categories.${item.category}`)],
     [t('item.manufacturerAndModel'), formatManufacturerAndModel(item)],
-    ...getSerialFacts(locale, item),
+    ...getSerialProperties(locale, item),
     [
       t('fields.purchaseDate'),
       item.purchaseDate && formatDate(item.purchaseDate),
@@ -113,7 +113,7 @@ function renderRecord(
   return html`<section class="record">
     <h2>${index + 1}. ${item.name}</h2>
     <div class="photos">${images}</div>
-    ${facts}
+    ${properties}
   </section>`;
 }
 

@@ -50,6 +50,12 @@ export function useItem(itemId: string | null | undefined): Item | undefined {
   return useGear(gear => (itemId ? gear.items.get(itemId) : undefined));
 }
 
+/** Those of `itemIds` that the user still has. */
+export function useItems(itemIds: string[]): Item[] {
+  const items = useGear(gear => gear.items);
+  return itemIds.flatMap(id => items.get(id) ?? []);
+}
+
 /** The user's gear, without the archived records of what they sold. */
 export function useOwnedItems(): Item[] {
   const items = useGear(gear => gear.items);

@@ -32,7 +32,7 @@ export function startAccountTriggers(
   const { apiUrl, preferencesStore, sessionStore } = services;
   const { api, live, queryClient, syncEngine } = account;
 
-  function resume(): void {
+  function resumeSyncing(): void {
     refreshToday();
     live.connect();
     syncEngine.start();
@@ -41,7 +41,7 @@ export function startAccountTriggers(
 
   const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'active') {
-      resume();
+      resumeSyncing();
     } else if (state === 'background') {
       live.disconnect();
     }
@@ -63,8 +63,8 @@ export function startAccountTriggers(
         .callRoute(accountRoutes.getUser, {})
         .then(sessionStore.getState().setUser, noop),
     ),
-    syncEngine.statusStore.subscribe(({ error }) =>
-      onlineManager.setOnline(error === null),
+    syncEngine.statusStore.subscribe(({ pullError }) =>
+      onlineManager.setOnline(pullError === null),
     ),
     onlineManager.subscribe(
       isOnline => isOnline && reportLocale(services, account),
@@ -74,7 +74,7 @@ export function startAccountTriggers(
         language !== previous.language && reportLocale(services, account),
     ),
   ];
-  resume();
+  resumeSyncing();
 
   return () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());

@@ -18,8 +18,8 @@ export interface Account extends GearReplica {
   live: LiveConnection;
   queryClient: QueryClient;
   gearListStore: GearListStore;
-  /** Unsent message text, which survives leaving its thread. */
-  messageDrafts: Map<string, string>;
+  /** Unsent messages by thread or flag. The key makes resending one safe after a lost response. */
+  messageDrafts: Map<string, { text: string; idempotencyKey: string }>;
   updateProfile(changes: Partial<Profile>): Promise<void>;
   /** Keeps unsent changes for the next sign-in to this account. */
   signOut(): Promise<void>;
@@ -36,12 +36,16 @@ export function createAccount(
     apiUrl,
     token,
     files: device.files,
-    onUnauthorized: () => endSession(token),
+    // The account may be deleted, or this device signed out because it was stolen.
+    onUnauthorized: eraseCacheAndEndSession,
   });
   const replica = createGearReplica(device, api, userId);
 
-  async function leaveDevice(): Promise<void> {
-    await replica.eraseCache().finally(() => endSession(token));
+  async function eraseCacheAndEndSession(): Promise<void> {
+    // A late 401 must not erase the cache of a later session.
+    if (sessionStore.getState().session?.token === token) {
+      await replica.eraseCache().finally(() => endSession(token));
+    }
   }
 
   return {
@@ -60,14 +64,14 @@ export function createAccount(
     async signOut() {
       // Offline the token cannot be revoked, but its only copy is erased.
       await api.callRoute(accountRoutes.deleteSession, {}).catch(noop);
-      await leaveDevice();
+      await eraseCacheAndEndSession();
     },
 
     async deleteAccount() {
       await api.callRoute(accountRoutes.deleteUser, {});
       const { entries, removeEntries } = replica.outboxStore.getState();
       removeEntries(entries.map(entry => entry.id));
-      await leaveDevice();
+      await eraseCacheAndEndSession();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { getFileExtension, JPEG_MIME } from '@kitwarden/contract/files';
 import { fileRoutes } from '@kitwarden/contract/routes/files';
-import { chunk } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 import type { ApiClient } from '../api/api-client';
 import { hasErrorCode } from '../api/request-error';
 import type { FileStorage } from '../device/file-storage';
@@ -29,7 +29,8 @@ export interface FileCache {
   /** The path of a local copy, which is downloaded if there is none. */
   loadFile(file: FileReference, variant: FileVariant): Promise<string>;
   /** Moves a picked file in. Repeating it after a partly failed save is safe. */
-  adoptFile(file: FileReference, pickedPath: string): Promise<void>;
+  moveIntoCache(file: FileReference, pickedPath: string): Promise<void>;
+  replaceWithServerCopy(file: FileReference): Promise<void>;
   prefetchThumbnails(
     photoKeys: string[],
     shouldContinue: () => boolean,
@@ -96,7 +97,7 @@ export function createFileCache(
     getPath,
 
     async loadFile(file, variant) {
-      // A photo that is still queued has no thumbnail, so its original stands in.
+      // A photo that is still queued has no thumbnail, so the original is the fallback.
       for (const path of new Set([
         getPath(file, variant),
         getPath(file, 'original'),
@@ -108,11 +109,17 @@ export function createFileCache(
       return downloadOnce(file, variant);
     },
 
-    async adoptFile(file, pickedPath) {
+    async moveIntoCache(file, pickedPath) {
       const path = getPath(file, 'original');
       if (!(await fileExists(path))) {
         await files.moveFile(pickedPath, path);
       }
+    },
+
+    async replaceWithServerCopy(file) {
+      await files.removePath(getPath(file, 'original'));
+      // If this fails, the file is downloaded when it is next opened.
+      await downloadOnce(file, 'original').catch(noop);
     },
 
     async prefetchThumbnails(photoKeys, shouldContinue) {

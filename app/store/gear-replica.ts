@@ -108,7 +108,7 @@ export function createGearReplica(
     async saveChanges(changes, attachments = []) {
       for (const { file, pickedPath } of attachments) {
         unqueuedFileKeys.add(file.fileKey);
-        await fileCache.adoptFile(file, pickedPath);
+        await fileCache.moveIntoCache(file, pickedPath);
       }
       const effectiveChanges = changes.filter(
         change =>

@@ -1,9 +1,13 @@
+import { PDF_MIME } from '@kitwarden/contract/files';
 import type { ApiClient } from '../api/api-client';
-import { RequestError } from '../api/request-error';
+import { hasErrorCode, RequestError } from '../api/request-error';
 import { sendChange } from '../api/send-change';
-import type { Change } from '../gear/change';
+import type { Change, ChangeMatcher } from '../gear/change';
 import type { FileCache } from './file-cache';
 import type { Delivery, OutboxEntry, OutboxStore } from './outbox-store';
+
+/** After this many, the server is taken to be down and not the changes at fault. */
+const MAX_FAILURES_PER_PASS = 10;
 
 interface SenderOptions {
   api: ApiClient;
@@ -15,8 +19,11 @@ interface SenderOptions {
   onUploadProgress(fileKey: string, fraction: number | null): void;
 }
 
-/** Sends the matching waiting entries in order. Rejects at the first temporary failure. */
-type SendEntries = (matches: (change: Change) => boolean) => Promise<void>;
+/**
+ * Sends the matching waiting entries in order, and rejects if any is still waiting
+ * afterwards. A server error holds back only the later entries of the same item.
+ */
+type SendEntries = (matches: ChangeMatcher) => Promise<void>;
 
 export function createOutboxSender({
   api,
@@ -42,6 +49,10 @@ export function createOutboxSender({
         },
         onUploadProgress: reportProgress,
       });
+      if (change.kind === 'addDocument' && change.file.mime !== PDF_MIME) {
+        // The picked image may hold a location, which the server's copy does not.
+        await fileCache.replaceWithServerCopy(change.file);
+      }
       return { state: 'accepted' };
     } catch (error) {
       if (error instanceof RequestError && error.isPermanent) {
@@ -64,18 +75,44 @@ export function createOutboxSender({
   }
 
   return async function sendEntries(matches) {
+    const failures: { change: Change; error: unknown }[] = [];
     const findNextEntry = (): OutboxEntry | undefined =>
       outboxStore
         .getState()
         .entries.find(
-          entry => entry.delivery.state === 'waiting' && matches(entry.change),
+          ({ change, delivery }) =>
+            delivery.state === 'waiting' &&
+            matches(change) &&
+            !failures.some(failure => mayDependOn(change, failure.change)),
         );
 
     for (let entry = findNextEntry(); entry; entry = findNextEntry()) {
+      assertRunning();
       if (!requestsInFlight.has(entry.id)) {
         requestsInFlight.set(entry.id, sendEntry(entry));
       }
-      await requestsInFlight.get(entry.id);
+      try {
+        await requestsInFlight.get(entry.id);
+      } catch (error) {
+        failures.push({ change: entry.change, error });
+        if (
+          hasErrorCode(error, 'offline') ||
+          failures.length === MAX_FAILURES_PER_PASS
+        ) {
+          break;
+        }
+      }
+    }
+    if (failures[0]) {
+      throw failures[0].error;
     }
   };
+}
+
+/** A kit can name any item, so its changes wait for every earlier one. */
+function mayDependOn(change: Change, earlierChange: Change): boolean {
+  return (
+    'kitId' in change ||
+    ('itemId' in earlierChange && earlierChange.itemId === change.itemId)
+  );
 }

@@ -20,10 +20,12 @@ export const useSheetStore = create<{ sheets: SheetEntry[] }>(() => ({
 
 let nextSheetId = 0;
 
-export function openSheet(element: ReactElement, onClose?: () => void): void {
+/** Returns the sheet's id. */
+export function openSheet(element: ReactElement, onClose?: () => void): number {
   Keyboard.dismiss();
   const entry = { id: nextSheetId++, element, isOpen: true, onClose };
   useSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, entry] }));
+  return entry.id;
 }
 
 /** Opens a sheet that asks for one value. Resolves to null when it closes without one. */
@@ -31,12 +33,11 @@ export function promptWithSheet<Value>(
   renderSheet: (onAnswer: (value: Value) => void) => ReactElement,
 ): Promise<Value | null> {
   return new Promise(resolve => {
-    const sheetId = nextSheetId;
     function handleAnswer(value: Value): void {
       resolve(value);
       closeSheet(sheetId);
     }
-    openSheet(renderSheet(handleAnswer), () => resolve(null));
+    const sheetId = openSheet(renderSheet(handleAnswer), () => resolve(null));
   });
 }
 

@@ -2,6 +2,8 @@ import { itemRoutes } from '@kitwarden/contract/routes/items';
 import { Mutex } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/api-client';
+import { RequestError } from '../api/request-error';
+import type { ChangeMatcher } from '../gear/change';
 import { coalesceCalls } from './coalesce-calls';
 import type { ConfirmedStore } from './confirmed-store';
 import type { FileCache } from './file-cache';
@@ -12,8 +14,10 @@ const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface SyncStatus {
-  /** Why the latest sync failed, or null if it succeeded. */
-  error: unknown;
+  /** Why the outbox could not be sent the last time, or null. */
+  sendError: unknown;
+  /** Why the latest pull failed, or null. While it is set, the app counts as offline. */
+  pullError: unknown;
   upload: { fileKey: string; fraction: number } | null;
 }
 
@@ -23,11 +27,11 @@ export interface SyncEngine {
   syncNow(): Promise<void>;
   /**
    * For requests that bypass the outbox, such as flagging. Sends the queued
-   * changes of `itemIds` first, and fetches the request's effect afterwards.
+   * changes that match `isPrerequisite` first, and pulls the request's effect after.
    */
   runOnline<Result>(
-    itemIds: string[],
     request: () => Promise<Result>,
+    isPrerequisite?: ChangeMatcher,
   ): Promise<Result>;
   /** Rejects if a waiting change could not be sent. */
   sendOutbox(): Promise<void>;
@@ -52,7 +56,8 @@ export function createSyncEngine({
   onSynced,
 }: SyncEngineOptions): SyncEngine {
   const statusStore = createStore<SyncStatus>(() => ({
-    error: null,
+    sendError: null,
+    pullError: null,
     upload: null,
   }));
   const pullMutex = new Mutex();
@@ -107,42 +112,57 @@ export function createSyncEngine({
     }
   }
 
-  function scheduleRetry(error: unknown): void {
-    clearTimeout(retryTimer);
-    if (isRunning) {
-      statusStore.setState({ error });
-      retryTimer = setTimeout(syncNow, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  /** Records the outcome of `step`, and schedules a retry if it failed. */
+  async function runStep(
+    errorName: 'sendError' | 'pullError',
+    step: () => Promise<void>,
+  ): Promise<boolean> {
+    try {
+      assertRunning();
+      await step();
+      statusStore.setState({ [errorName]: null });
+      return true;
+    } catch (error) {
+      statusStore.setState({ [errorName]: error });
+      clearTimeout(retryTimer);
+      retryTimer = isRunning ? setTimeout(syncNow, retryDelayMs) : undefined;
+      return false;
     }
   }
 
   const syncNow = coalesceCalls(async () => {
     clearTimeout(retryTimer);
-    try {
-      assertRunning();
-      // A change that keeps failing must not stop other devices' edits from arriving.
-      await sendOutbox().finally(pullPages);
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
-      statusStore.setState({ error: null });
+    const isSent = await runStep('sendError', sendOutbox);
+    const isPulled = await runStep('pullError', pullPages);
+    retryDelayMs =
+      isSent && isPulled
+        ? FIRST_RETRY_DELAY_MS
+        : Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    if (isPulled) {
       onSynced();
-    } catch (error) {
-      scheduleRetry(error);
     }
   });
+
+  function countRefusals(matches: ChangeMatcher): number {
+    return filterByState(outboxStore.getState().entries, 'refused').filter(
+      entry => matches(entry.change),
+    ).length;
+  }
 
   return {
     statusStore,
     syncNow,
     sendOutbox,
     isRunning: () => isRunning,
-    async runOnline(itemIds, request) {
-      const affectedIds = new Set(itemIds);
-      await sendEntries(
-        change => 'itemId' in change && affectedIds.has(change.itemId),
-      );
+    async runOnline(request, isPrerequisite = () => false) {
+      const earlierRefusalCount = countRefusals(isPrerequisite);
+      await sendEntries(isPrerequisite);
+      if (countRefusals(isPrerequisite) > earlierRefusalCount) {
+        throw new RequestError({ code: 'changeRefused' });
+      }
       const result = await request();
       // The request succeeded, so a failed pull is not the caller's error.
-      await pullPages().catch(scheduleRetry);
+      await runStep('pullError', pullPages);
       return result;
     },
     start() {

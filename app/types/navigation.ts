@@ -17,7 +17,7 @@ export type TabStackParams = {
   GearList: undefined;
   ItemDetail: { itemId: string };
   SerialCheck: undefined;
-  CheckResult: { serial: string; result: CheckResult };
+  CheckResult: { serial: string; result: CheckResult; checkedAt: string };
   Inbox: undefined;
   /** From a check result it takes the flag, whose thread may not exist yet. */
   Thread: { threadId: string } | PublicFlag;
@@ -38,7 +38,7 @@ export type StackParams = TabStackParams & {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   ItemEditor: { itemId?: string; draft?: ItemDraft };
   ItemHistory: { itemId: string };
-  Photo: { fileKey: string; itemName: string };
+  Photo: { itemId: string; photoIndex: number };
   Document: { itemId: string; documentId: string };
   Overview: undefined;
   Import: undefined;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { uploadFieldsSchema } from '../files';
+import { documentFieldsSchema, uploadFieldsSchema } from '../files';
 import { idParamsSchema, idSchema } from '../ids';
 import type { Route } from '../route';
 
 const fileKeySchema = z.object({ fileKey: idSchema });
+
+const itemFileParamsSchema = idParamsSchema.extend(fileKeySchema.shape);
 
 export const fileRoutes = {
   uploadFile: {
@@ -15,11 +17,18 @@ export const fileRoutes = {
     isMultipart: true,
     response: fileKeySchema,
   },
+  updateDocument: {
+    method: 'patch',
+    path: '/items/:id/files/:fileKey',
+    summary: "Change a document's type or title",
+    params: itemFileParamsSchema,
+    body: documentFieldsSchema.partial(),
+  },
   deleteFile: {
     method: 'delete',
     path: '/items/:id/files/:fileKey',
     summary: 'Erase a photo or a document',
-    params: idParamsSchema.extend(fileKeySchema.shape),
+    params: itemFileParamsSchema,
   },
   setCoverPhoto: {
     method: 'put',

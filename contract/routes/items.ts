@@ -33,6 +33,8 @@ export const itemRoutes = {
     path: '/items/:id',
     summary: 'Soft-delete an item, erase its files and end its flag',
     params: idParamsSchema,
+    // Keeps a deletion that was queued offline from withdrawing a later flag.
+    query: z.object({ unlessFlagged: z.stringbool().default(false) }),
   },
   listDeletedItems: {
     method: 'get',

@@ -1,9 +1,14 @@
-import { getFileExtension } from '@kitwarden/contract/files';
+import {
+  type DocumentFields,
+  documentFieldsSchema,
+  getFileExtension,
+} from '@kitwarden/contract/files';
 import { and, eq, min, sql } from 'drizzle-orm';
 import type { UserContext } from '../context';
 import { requireFound } from '../http/api-error';
 import type { FileResponse } from '../http/endpoint';
 import { editItem } from '../items/edit-item';
+import { recordEntryEdit } from '../items/history';
 import { isOwnedBy } from '../items/item-access';
 import { items } from '../items/tables';
 import { eraseFiles } from './erase-files';
@@ -38,6 +43,33 @@ export async function downloadFile(
     fileName: `${fileKey}.${getFileExtension(mime)}`,
     sizeBytes: isThumbnail ? undefined : sizeBytes,
   };
+}
+
+export function updateDocument(
+  context: UserContext,
+  itemId: string,
+  fileKey: string,
+  changes: Partial<DocumentFields>,
+): Promise<void> {
+  return editItem(context, itemId, async tx => {
+    const isDocument = and(
+      eq(files.itemId, itemId),
+      eq(files.id, fileKey),
+      eq(files.kind, 'document'),
+    );
+    const [row] = await tx.db.select().from(files).where(isDocument);
+    const storedFields = documentFieldsSchema.parse(requireFound(row));
+    await recordEntryEdit(
+      tx,
+      context.user,
+      { ...storedFields, itemId },
+      changes,
+    );
+    await tx.db
+      .update(files)
+      .set({ ...storedFields, ...changes })
+      .where(isDocument);
+  });
 }
 
 export function deleteFile(

@@ -1,5 +1,6 @@
 import type { DeletedItem } from '@kitwarden/contract/items';
 import { DELETED_ITEM_RETENTION_DAYS } from '@kitwarden/contract/limits';
+import { isFlaggedStatus } from '@kitwarden/contract/status';
 import { and, desc, eq, gt, lte, type SQL } from 'drizzle-orm';
 import type { ServerContext, UserContext } from '../context';
 import { isAfterCursor, PAGE_QUERY_LIMIT, splitPage } from '../db/pagination';
@@ -29,6 +30,7 @@ function isRestorableBy(ownerId: string, now: Timestamp): SQL | undefined {
 export function deleteItem(
   context: UserContext,
   itemId: string,
+  { unlessFlagged }: { unlessFlagged: boolean },
 ): Promise<void> {
   const ownerId = context.user.id;
   return runIdempotently(context, async tx => {
@@ -38,6 +40,9 @@ export function deleteItem(
     const item = await requireItem(tx.db, ownerId, itemId);
     if (item.status === 'transferPending') {
       throw new ApiError('itemReadOnly');
+    }
+    if (unlessFlagged && isFlaggedStatus(item.status)) {
+      throw new ApiError('flaggedSinceDeletion');
     }
     await endFlags(tx, eq(flags.itemId, itemId));
     await eraseFiles(tx, eq(files.itemId, itemId));

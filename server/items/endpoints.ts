@@ -10,8 +10,8 @@ export const itemEndpoints = [
   createEndpoint(itemRoutes.saveItem, (context, { params, body }) =>
     saveItem(context, params.id, body),
   ),
-  createEndpoint(itemRoutes.deleteItem, (context, { params }) =>
-    deleteItem(context, params.id),
+  createEndpoint(itemRoutes.deleteItem, (context, { params, query }) =>
+    deleteItem(context, params.id, query),
   ),
   createEndpoint(itemRoutes.listDeletedItems, (context, { query }) =>
     listDeletedItems(context, query.cursor),

@@ -1,5 +1,7 @@
-import type { HistoryEvent } from '@kitwarden/contract/history';
+import { pickChangedFields } from '@kitwarden/contract/changed-fields';
+import type { HistoryDetails, HistoryEvent } from '@kitwarden/contract/history';
 import { and, desc, eq } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { UserRow } from '../accounts/tables';
 import type { UserContext } from '../context';
 import { insertRows } from '../db/insert-rows';
@@ -33,6 +35,28 @@ export function recordHistory(
     historyEvents,
     itemIds.map(itemId => ({ ...row, itemId })),
   );
+}
+
+/** Records the values that `changes` replace in a loan, service entry or document, if any. */
+export async function recordEntryEdit<
+  Fields extends NonNullable<HistoryDetails['previousValues']>,
+>(
+  tx: Transaction,
+  actor: Actor,
+  stored: NoInfer<Fields> & { itemId: string },
+  changes: Partial<Fields>,
+): Promise<void> {
+  const changedNames = Object.keys(
+    pickChangedFields(stored, changes),
+  ) as (keyof Fields)[];
+  if (changedNames.length > 0) {
+    await recordHistory(tx, actor, [stored.itemId], {
+      kind: 'edited',
+      details: {
+        previousValues: pick(stored, changedNames) as Partial<Fields>,
+      },
+    });
+  }
 }
 
 export async function listHistory(

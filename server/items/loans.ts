@@ -5,12 +5,13 @@ import {
   type LoanFields,
 } from '@kitwarden/contract/loans';
 import { and, eq, isNull, ne } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { UserContext } from '../context';
 import { isAnyOf } from '../db/columns';
 import type { Transaction } from '../db/transaction';
 import { ApiError, assertBelowLimit, parseInput } from '../http/api-error';
 import { editItem } from './edit-item';
-import { type Actor, recordHistory } from './history';
+import { type Actor, recordEntryEdit, recordHistory } from './history';
 import { loans } from './tables';
 
 export function saveLoan(
@@ -45,7 +46,12 @@ export function saveLoan(
     }
 
     const details = { summary: loan.borrowerName };
-    if (!storedLoan) {
+    if (storedLoan) {
+      // A return has an event of its own. Only undoing one counts as an edit.
+      const edits =
+        loan.returnedAt === null ? loan : omit(loan, ['returnedAt']);
+      await recordEntryEdit(tx, context.user, storedLoan, edits);
+    } else {
       assertBelowLimit(await db.$count(loans, isOfItem), MAX_LOANS_PER_ITEM);
       await recordHistory(tx, context.user, [itemId], {
         kind: 'lent',

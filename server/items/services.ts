@@ -8,7 +8,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { UserContext } from '../context';
 import { ApiError, assertBelowLimit, parseInput } from '../http/api-error';
 import { editItem } from './edit-item';
-import { recordHistory } from './history';
+import { recordEntryEdit, recordHistory } from './history';
 import { serviceEntries, serviceTombstones } from './tables';
 
 function isService(itemId: string, serviceId: string): SQL | undefined {
@@ -43,7 +43,9 @@ export function saveService(
       ...storedService,
       ...changes,
     });
-    if (!storedService) {
+    if (storedService) {
+      await recordEntryEdit(tx, context.user, storedService, service);
+    } else {
       assertBelowLimit(
         await db.$count(serviceEntries, eq(serviceEntries.itemId, itemId)),
         MAX_SERVICES_PER_ITEM,

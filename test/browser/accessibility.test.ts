@@ -2,11 +2,11 @@ import axe from 'axe-core';
 import { IPAD, SMALL_PHONE } from './support/app-driver';
 import { expect, test } from './support/app-fixtures';
 import {
-  createTourGuide,
-  seedTour,
-  TOURS,
+  createScreenVisitor,
+  seedScenarioData,
+  SCREEN_SCENARIOS,
   waitUntilSettled,
-} from './support/screen-tour';
+} from './support/screen-scenarios';
 
 const VARIANTS = {
   'a small phone in Hungarian': {
@@ -33,22 +33,22 @@ async function findSeriousViolations(page) {
 }
 
 for (const [variantName, options] of Object.entries(VARIANTS)) {
-  for (const [tourName, runTour] of Object.entries(TOURS)) {
-    test(`${tourName} has no serious accessibility violation on ${variantName}`, async ({
+  for (const [scenarioName, runScenario] of Object.entries(SCREEN_SCENARIOS)) {
+    test(`${scenarioName} has no serious accessibility violation on ${variantName}`, async ({
       server,
       openApp,
     }) => {
-      const tourData = await seedTour(server);
+      const scenarioData = await seedScenarioData(server);
       const app = await openApp(null, options);
       await app.page.evaluate(axe.source);
 
-      const guide = createTourGuide(app, async screenName => {
+      const visitor = createScreenVisitor(app, async screenName => {
         await waitUntilSettled(app.page);
         expect
           .soft(await findSeriousViolations(app.page), screenName)
           .toEqual([]);
       });
-      await runTour(guide, tourData);
+      await runScenario(visitor, scenarioData);
     });
   }
 }

@@ -140,8 +140,25 @@ test('deleting the account signs out and erases it', async ({
   const app = await openApp(owner);
 
   await openSetting(app, 'Delete account');
+  await expect(app.getButton('Delete for good')).toBeDisabled();
+  await app.fillFields({ 'E-mail address': owner.email });
   await app.tapButton('Delete for good');
 
   await expect(app.getButton('Sign in with e-mail')).toBeVisible();
   expect((await owner.sendRequest(accountRoutes.getUser)).status).toBe(401);
+});
+
+test('an account deleted elsewhere leaves nothing of its gear on this device', async ({
+  owner,
+  openApp,
+}) => {
+  const item = await createItem(owner);
+  const app = await openApp(owner);
+  const readStorage = async () =>
+    JSON.stringify(await app.context.storageState({ indexedDB: true }));
+  await expect.poll(readStorage).toContain(item.serials[0]);
+
+  await owner.callRoute(accountRoutes.deleteUser);
+
+  await expect.poll(readStorage).not.toContain(item.serials[0]);
 });

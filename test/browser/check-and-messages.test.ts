@@ -8,6 +8,7 @@ import {
 import {
   blockChecker,
   createThread,
+  getThread,
   sendFirstMessage,
   sendMessage,
 } from '../support/threads';
@@ -65,7 +66,7 @@ test('a report of another manufacturer is shown, and says so', async ({
   await runCheck(app, item.serials[0], 'Canon');
 
   await expect(
-    app.getText('Reported as made by Sigma: compare it with the gear.'),
+    app.getText('Reported as a Sigma: compare it with the gear.'),
   ).toBeVisible();
 });
 
@@ -215,4 +216,24 @@ test('a block can be lifted in Settings', async ({
 
   await app.getHeading('Nobody is blocked').waitFor();
   expect((await sendMessage(checker, thread)).status).toBe(200);
+});
+
+test('resending a draft whose response was lost makes no second message', async ({
+  owner,
+  checker,
+  openApp,
+}) => {
+  const { thread } = await createThread(owner, checker);
+  const app = await openApp(checker);
+  await openThread(app, owner.alias);
+  await app.loseNextResponse('POST', '**/messages');
+  await writeMessage(app, 'Any news?');
+  await app.getText('You are offline.').waitFor();
+  await app.tapButton('Back');
+
+  await openThread(app, owner.alias);
+  await app.tapButton('Send');
+
+  await expect(app.getField('Message')).toHaveValue('');
+  expect((await getThread(owner, thread)).unreadCount).toBe(2);
 });

@@ -110,3 +110,18 @@ for (const [setting, entryPattern] of [
     );
   });
 }
+
+test('the proof pack waits until the new report has reached the device', async ({
+  owner,
+  openApp,
+}) => {
+  await createItem(owner);
+  const app = await openApp(owner);
+  await app.tapRow('Main body');
+  await app.page.route('**/api/sync*', route => route.abort());
+
+  await app.tapButton('Mark lost/stolen');
+  await app.tapButton('Publish report');
+
+  await expect(app.getButton('Share proof pack')).toBeDisabled();
+});

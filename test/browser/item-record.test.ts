@@ -149,11 +149,31 @@ test('HTML named .pdf is refused with the reason', async ({
   ).toBeVisible();
 });
 
+test('a document’s type and title can be corrected', async ({
+  owner,
+  openApp,
+}) => {
+  const { item, app } = await openNewItem(owner, openApp);
+  await uploadDocument(owner, item, await createJpeg());
+  await app.tapRow('Shop invoice');
+
+  await app.tapButton('Options');
+  await app.tapButton('Edit document');
+  await app.tapChip('Manual');
+  await app.fillFields({ Title: 'User guide' });
+  await app.tapButton('Save');
+
+  await expect
+    .poll(async () => (await getItem(owner, item.id)).documents)
+    .toMatchObject([{ type: 'manual', title: 'User guide' }]);
+});
+
 test('a document can be deleted', async ({ owner, openApp }) => {
   const { item, app } = await openNewItem(owner, openApp);
   await uploadDocument(owner, item, await createJpeg());
 
   await app.tapRow('Shop invoice');
+  await app.tapButton('Options');
   await app.tapButton('Delete document');
   await tapInSheet(app, 'Delete');
 
@@ -217,6 +237,35 @@ test('"Returned" closes the loan and keeps it in the list', async ({
 
   await expect(app.getText('Active')).toBeVisible();
   await expect(app.getBlock('Loans')).toContainText('Second shooter');
+});
+
+test('a mistaken return can be undone', async ({ owner, openApp }) => {
+  const { item, app } = await openNewItem(owner, openApp);
+  await lendItem(owner, item, { returnedAt: '2025-01-02T10:00:00Z' });
+
+  await app.tapRow('Second shooter');
+  await app.getSwitch('Returned').click();
+  await app.tapButton('Save');
+
+  await expect
+    .poll(async () => (await getItem(owner, item.id)).status)
+    .toBe('lent');
+});
+
+test('a confirmation button takes no tap as its sheet opens', async ({
+  owner,
+  openApp,
+}) => {
+  const { app } = await openNewItem(owner, openApp);
+  await app.getButton('Delete').waitFor();
+  await app.page.clock.install({ time: 0 });
+  await app.page.clock.pauseAt(60_000);
+
+  await app.getButton('Delete').dispatchEvent('click');
+
+  await expect(
+    app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }),
+  ).toHaveCSS('pointer-events', 'none');
 });
 
 test('a warranty within 30 days shows as expiring', async ({

@@ -66,8 +66,7 @@ test('a report whose response was lost can be sent again safely', async ({
 }) => {
   await createKit(owner, 14);
   const app = await openApp(owner);
-  const loseResponse = route => route.fetch().then(() => route.abort());
-  await app.page.route('**/api/incidents/*', loseResponse, { times: 1 });
+  await app.loseNextResponse('PUT', '**/incidents/*');
   await chooseKitAction(app, 'Mark lost/stolen');
   await app.tapButton('Report 14 items');
   await app.getText('You are offline.').waitFor();
@@ -93,6 +92,23 @@ test('the report says beforehand which items it leaves out', async ({
     'already reported, and are left out:Item 1. · Lost',
   );
   await expect(app.getButton('Report 2 items')).toBeVisible();
+});
+
+test('an item that is not missing can be left out of a kit’s report', async ({
+  owner,
+  openApp,
+}) => {
+  const [lentItem] = await createKit(owner, 2);
+  await lendItem(owner, lentItem);
+  const app = await openApp(owner);
+  await chooseKitAction(app, 'Mark lost/stolen');
+
+  await app.getSwitch(lentItem.name).click();
+  await app.tapButton('Publish report');
+
+  await expect
+    .poll(async () => (await listStatuses(owner)).sort())
+    .toEqual(['lent', 'stolen']);
 });
 
 test('a police reference added later reaches every item of the report', async ({

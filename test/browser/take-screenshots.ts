@@ -7,11 +7,11 @@ import { SAMPLE_ACCOUNTS } from '../../dev/samples/sample-accounts';
 import { startTestServer } from '../support/test-server';
 import { IPAD, launchApp, PHONE, SMALL_PHONE } from './support/app-driver';
 import {
-  createTourGuide,
-  seedTour,
-  TOURS,
+  createScreenVisitor,
+  seedScenarioData,
+  SCREEN_SCENARIOS,
   waitUntilSettled,
-} from './support/screen-tour';
+} from './support/screen-scenarios';
 
 // Usage: npm run screenshots -- [variant ...], where a variant is like 320-dark-hu.
 // Every screen is saved in OUTPUT_DIRECTORY. Without arguments, the docs are updated too.
@@ -39,15 +39,18 @@ async function captureVariant(browser, variant) {
     isPrebuilt: true,
   });
   try {
-    const tourData = await seedTour(server, SAMPLE_ACCOUNTS[0].email);
-    for (const runTour of Object.values(TOURS)) {
+    const scenarioData = await seedScenarioData(
+      server,
+      SAMPLE_ACCOUNTS[0].email,
+    );
+    for (const runScenario of Object.values(SCREEN_SCENARIOS)) {
       const app = await launchApp(browser, preview.url, {
         viewport,
         colorScheme,
         language,
         deviceScaleFactor: 2,
       });
-      const guide = createTourGuide(app, async name => {
+      const visitor = createScreenVisitor(app, async name => {
         await waitUntilSettled(app.page);
         await app.page.screenshot({
           path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`,
@@ -55,7 +58,7 @@ async function captureVariant(browser, variant) {
       });
       // Mails pending notices, whose banners would cover the screens.
       await server.runJobs();
-      await runTour(guide, tourData);
+      await runScenario(visitor, scenarioData);
       await app.context.close();
     }
   } finally {

@@ -1,3 +1,4 @@
+import { transferRoutes } from '@kitwarden/contract/routes/transfers';
 import {
   checkSerial,
   createItem,
@@ -6,7 +7,11 @@ import {
   getItem,
 } from '../support/gear';
 import { createUser } from '../support/test-client';
-import { createOfferedItem, sendAcceptance } from '../support/transfers';
+import {
+  createOfferedItem,
+  offerItem,
+  sendAcceptance,
+} from '../support/transfers';
 import { expect, test } from './support/app-fixtures';
 import { openSetting, tapInSheet } from './support/flows';
 
@@ -126,4 +131,22 @@ test('what the seller keeps private stays in their archive', async ({
 
   await expect(app.getBlock('Purchase')).toContainText('Camera shop');
   expect((await getItem(checker, item.id)).seller).toBeNull();
+});
+
+test('"keep private" is still chosen after a declined code', async ({
+  owner,
+  checker,
+  openApp,
+}) => {
+  const code = await offerItem(owner, await createItem(owner), true);
+  const app = await openApp(owner);
+  await app.tapRow('Main body');
+  await app.tapButton('Transfer');
+  await app.getButton('Copy code').waitFor();
+
+  await checker.callRoute(transferRoutes.declineTransfer, { body: { code } });
+
+  await expect(
+    app.getSwitch('Keep purchase and documents private'),
+  ).toBeChecked();
 });

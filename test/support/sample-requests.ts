@@ -8,6 +8,7 @@ import {
   createPdf,
   deleteItem,
   lendItem,
+  uploadDocument,
   uploadPhoto,
 } from './gear';
 import { seedUser } from './seed-user';
@@ -35,6 +36,7 @@ export async function createSampleRecords(server, owner) {
     thread,
     offeredItem: (await createOfferedItem(owner)).item,
     blockId: blocks[0].id,
+    documentKey: await uploadDocument(owner, item, createPdf()),
     fileKey: await uploadPhoto(owner, item, await createJpeg(64, 48)),
     serviceId: await addService(owner, item),
     loanId: await lendItem(owner, flaggedItem),
@@ -105,6 +107,10 @@ export async function buildSampleInput(route, records) {
         title: 'Scan',
       },
       file: createPdf(),
+    },
+    'PATCH /items/:id/files/:fileKey': {
+      params: { ...item, fileKey: records.documentKey },
+      body: { type: 'manual', title: 'User guide' },
     },
     'DELETE /items/:id/files/:fileKey': { params: { ...item, fileKey } },
     'PUT /items/:id/cover': { params: item, body: { fileKey } },

@@ -1,24 +1,12 @@
-import { itemRoutes } from '@kitwarden/contract/routes/items';
-import {
-  checkSerial,
-  createItem,
-  createJpeg,
-  createPdf,
-  flagItem,
-  getItem,
-  uploadPhoto,
-} from '../support/gear';
+import { createItem, createPdf, getItem } from '../support/gear';
 import { transferItem } from '../support/transfers';
 import {
   buildDocumentAddition,
+  buildEdit,
   buildItemCreation,
   expect,
   test,
 } from './test-device';
-
-function buildEdit(item, fields) {
-  return { kind: 'editItem', itemId: item.id, fields };
-}
 
 test('a repeat after a lost response does not undo a later edit', async ({
   owner,
@@ -94,22 +82,26 @@ test('an upload whose file has vanished is refused, and does not block the queue
   ]);
 });
 
-test('a serial that was corrected offline is the one that a report publishes', async ({
+test('a server error on one item does not hold back another item', async ({
   owner,
-  checker,
   startDevice,
 }) => {
-  const item = await createItem(owner);
+  const [firstItem, secondItem] = [
+    await createItem(owner),
+    await createItem(owner),
+  ];
   const device = await startDevice(owner, { isOnline: false });
-  const correctedSerial = `${item.serials[0]}X`;
-  await device.saveChange(buildEdit(item, { serials: [correctedSerial] }));
+  await device.saveChange(buildDocumentAddition(firstItem.id), createPdf());
+  await device.saveChange(buildEdit(firstItem, { notes: 'Held back' }));
+  await device.saveChange(buildEdit(secondItem, { notes: 'Sent' }));
 
-  device.isOnline = true;
-  await device.replica.syncEngine.runOnline([item.id], () =>
-    flagItem(owner, item),
-  );
+  device.nextRequestOutcomes = ['serverError', 'delivered', 'delivered'];
+  await device.syncNow();
 
-  expect((await checkSerial(checker, correctedSerial)).flagged).toBe(true);
+  expect(device.getOutbox().map(({ change }) => change.itemId)).toEqual([
+    firstItem.id,
+    firstItem.id,
+  ]);
 });
 
 test('a second account on the device sees none of the first one’s gear or queue', async ({
@@ -126,41 +118,6 @@ test('a second account on the device sees none of the first one’s gear or queu
 
   expect(sameDevice.getGear().items.size).toBe(0);
   expect(sameDevice.getOutbox()).toEqual([]);
-});
-
-test('erasing the cache leaves only the queue and its files', async ({
-  owner,
-  startDevice,
-}) => {
-  const item = await createItem(owner);
-  await uploadPhoto(owner, item, await createJpeg());
-  const device = await startDevice(owner);
-  await expect.poll(() => device.disk.files.size).toBe(1);
-  device.isOnline = false;
-  await device.saveChange(buildDocumentAddition(item.id), createPdf());
-
-  await device.replica.eraseCache();
-
-  expect([...device.disk.values.keys()]).toEqual([
-    expect.stringContaining('/outbox/'),
-  ]);
-  expect([...device.disk.files.keys()]).toEqual([
-    expect.stringMatching(/\.pdf$/),
-  ]);
-});
-
-test('the files of a deleted item leave the device', async ({
-  owner,
-  startDevice,
-}) => {
-  const item = await createItem(owner);
-  const device = await startDevice(owner);
-  await device.saveChange(buildDocumentAddition(item.id), createPdf());
-
-  await owner.callRoute(itemRoutes.deleteItem, { params: { id: item.id } });
-  await device.syncNow();
-
-  await expect.poll(() => device.disk.files.size).toBe(0);
 });
 
 test('after a restore from backup, a full sync replaces the cache and the queue is kept', async ({

@@ -34,6 +34,12 @@ test('an outbox in format version 1 is sent whole', async ({
       file: { fileKey: documentKey, mime: 'application/pdf', sizeBytes: 1 },
       fields: { type: 'invoice', title: 'Invoice' },
     },
+    {
+      kind: 'editDocument',
+      itemId,
+      fileKey: documentKey,
+      fields: { type: 'manual' },
+    },
     { kind: 'deleteFile', itemId, fileKey: documentKey },
     {
       kind: 'createLoan',
@@ -57,7 +63,7 @@ test('an outbox in format version 1 is sent whole', async ({
     { kind: 'deleteService', itemId, serviceId },
     { kind: 'saveKit', kitId, fields: { name: 'Bag', addItemIds: [itemId] } },
     { kind: 'deleteKit', kitId },
-    { kind: 'deleteItem', itemId: deletedItem.id },
+    { kind: 'deleteItem', itemId: deletedItem.id, wasFlagged: false },
   ];
   const entries = changes.map((change, sequence) => ({
     id: randomUUID(),

@@ -61,6 +61,9 @@ function createTestDevice(
     const outcome =
       device.nextRequestOutcomes.shift() ??
       (device.isOnline ? 'delivered' : 'requestLost');
+    if (outcome === 'serverError') {
+      throw new RequestError({ code: 'internalError' });
+    }
     if (outcome !== 'requestLost') {
       const output = await api.callRoute(route, input, options);
       device.onDelivered(input, options?.idempotencyKey);
@@ -75,7 +78,7 @@ function createTestDevice(
     disk,
     replica: null,
     isOnline: true,
-    /** 'delivered', 'requestLost' or 'responseLost'. When these run out, `isOnline` applies. */
+    /** 'delivered', 'requestLost', 'responseLost' or 'serverError'. When these run out, `isOnline` applies. */
     nextRequestOutcomes: [],
     onDelivered() {},
     restart() {
@@ -149,4 +152,8 @@ export function buildDocumentAddition(itemId) {
     file,
     fields: { type: 'invoice', title: 'Shop invoice' },
   };
+}
+
+export function buildEdit(item, fields) {
+  return { kind: 'editItem', itemId: item.id, fields };
 }

@@ -38,7 +38,8 @@ test.each([
   ['ntg5 rode', ['boom mic']],
   ['ab-12 34', ['Állvány']],
   ['S/N 3O21OOO45O', ['Derítő']],
-  ['-', []],
+  ['ntg-5', ['boom mic']],
+  ['tripod', []],
   ['  ', ['Állvány', 'Derítő', 'boom mic']],
 ])('a search for %j finds %j', (query, expectedNames) => {
   expect(
@@ -57,8 +58,8 @@ test.each([
 
 test('numbers in names sort by value', () => {
   const batteries = ['Battery 10', 'Battery 2'].map(name => ({
+    ...ITEMS[0],
     name,
-    serials: [],
   }));
   expect(sortItems(batteries, 'name').map(item => item.name)).toEqual([
     'Battery 2',

@@ -31,6 +31,14 @@ describe('parseAmount', () => {
     });
   });
 
+  test('does not read "1249.900 Ft" as 1,249 forints', () => {
+    expect(parseAmount('1249.900 Ft', { currency: null })).toEqual({
+      kind: 'ambiguous',
+      grouped: '1249900',
+      fractional: '1249.900',
+    });
+  });
+
   test('a known decimal mark settles the reading', () => {
     expect(
       parseAmount('1.299', { currency: 'EUR', decimalMark: ',' }),

@@ -56,6 +56,12 @@ describe('getSimilarityKey', () => {
   test.each([
     ['AB0123', 'A8O1Z3'],
     ['15L7', 'IS17'],
+    ['(01)04549292157345(21)032021009999', '032021009999'],
+    ['010454929215734521032021009999', '032021009999'],
+    ['S01-3312345-A', '3312345'],
+    ['6112345 (body)', 'Body No. 6112345'],
+    ['N° 6112345', 'Serial num 6112345'],
+    ['Serien-Nr. 6112345', 'Gyári sz.: 6112345'],
     ['003021000450', '3021000450'],
     ['S/N: 4821773', '4821773'],
     ['No. 004821773', '4821773'],
@@ -63,6 +69,26 @@ describe('getSimilarityKey', () => {
   ])('equates %s with %s', (first, second) => {
     expect(getSimilarityKey(normalizeSerial(first))).toBe(
       getSimilarityKey(normalizeSerial(second)),
+    );
+  });
+
+  test('ignores a label before any serial', () => {
+    const labelArbitrary = fc.constantFrom(
+      'S/N',
+      'S/N:',
+      'No.',
+      'Serial',
+      'Serial no.',
+      'Serial number:',
+      'Sorozatszám:',
+    );
+    fc.assert(
+      fc.property(labelArbitrary, serialArbitrary, (label, serial) => {
+        expect(getSimilarityKey(normalizeSerial(`${label} ${serial}7`))).toBe(
+          getSimilarityKey(`${serial}7`),
+        );
+      }),
+      { seed: SEED, numRuns: 3000 },
     );
   });
 
@@ -99,6 +125,10 @@ describe('serialSchema', () => {
     'Hiányzik',
   ])('refuses the placeholder %j', text => {
     expect(getErrorCode(text)).toBe('serialPlaceholder');
+  });
+
+  test('refuses two serials in one field', () => {
+    expect(getErrorCode('6012345, 7012345')).toBe('severalSerials');
   });
 
   test('accepts an own number unchanged', () => {

@@ -30,7 +30,7 @@ export function EditFlagSheet({
 
   async function saveIncident(fields: IncidentFields): Promise<void> {
     const body = pickChangedFields(flag, fields);
-    await syncEngine.runOnline([], () =>
+    await syncEngine.runOnline(() =>
       api.callRoute(flagRoutes.saveIncident, {
         params: { id: flag.incidentId },
         body,

@@ -2,18 +2,21 @@ import { pickChangedFields } from '@kitwarden/contract/changed-fields';
 import type { Item } from '@kitwarden/contract/items';
 import {
   completeLoanSchema,
+  findOpenLoan,
   type Loan,
   LOAN_DEFAULTS,
   type LoanFields,
 } from '@kitwarden/contract/loans';
 import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 import type { Change } from '../../gear/change';
 import { useValidatedForm } from '../../hooks/use-validated-form';
 import { useAccount } from '../../store/account-context';
 import { useToday } from '../../store/today-store';
+import { SwitchRow } from '../common/switch-row';
 import { DateField } from '../forms/date-field';
 import { TextField } from '../forms/text-field';
 import { FormSheet } from '../sheets/form-sheet';
@@ -56,6 +59,10 @@ export function LoanSheet({ items, loan }: LoanSheetProps): ReactElement {
     },
   );
   const { control } = form;
+  const { field: returnedAt } = useController({ control, name: 'returnedAt' });
+  const canReopen =
+    loan !== undefined &&
+    items.every(item => findOpenLoan(item.loans) === null);
 
   return (
     <FormSheet
@@ -89,6 +96,16 @@ export function LoanSheet({ items, loan }: LoanSheetProps): ReactElement {
         minDate={form.watch('start')}
         isOptional
       />
+      {canReopen && (
+        <SwitchRow
+          icon="rotate-left"
+          label={t('fields.returnedAt')}
+          value={returnedAt.value !== null}
+          onChange={isReturned =>
+            returnedAt.onChange(isReturned ? loan.returnedAt : null)
+          }
+        />
+      )}
     </FormSheet>
   );
 }

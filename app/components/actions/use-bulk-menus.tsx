@@ -35,7 +35,7 @@ export function useBulkMenus(): BulkMenus {
         icon: 'triangle-exclamation',
         label: t('flag.report'),
         isDestructive: true,
-        onSelect: () => openSheet(<FlagSheet items={items} />),
+        onSelect: () => openSheet(<FlagSheet candidateIds={itemIds} />),
       },
       items.some(item => item.flag) && {
         icon: 'circle-check',

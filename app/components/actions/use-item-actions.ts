@@ -35,7 +35,7 @@ export function useItemActions(): ItemActions {
         confirmLabel: t('flag.recover'),
       });
       if (isConfirmed) {
-        await syncEngine.runOnline(itemIds, () =>
+        await syncEngine.runOnline(() =>
           api.callRoute(flagRoutes.recoverItems, { body: { itemIds } }),
         );
         showToast(t('flag.recovered'));
@@ -68,7 +68,13 @@ export function useItemActions(): ItemActions {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await saveChanges([{ kind: 'deleteItem', itemId: item.id }]);
+        await saveChanges([
+          {
+            kind: 'deleteItem',
+            itemId: item.id,
+            wasFlagged: item.flag !== null,
+          },
+        ]);
       }
       return isConfirmed;
     },

@@ -30,6 +30,7 @@ export function PublicFlagBlock({
           tone="warning"
           message={t('check.otherManufacturer', {
             manufacturer: flag.manufacturer,
+            context: /^[aeiou]/i.test(flag.manufacturer) ? 'vowel' : undefined,
           })}
         />
       )}

@@ -19,11 +19,13 @@ const APPEARANCES = {
 
 interface VerdictCardProps {
   verdict: keyof typeof APPEARANCES;
+  subtitle?: string;
   serial?: string;
 }
 
 export function VerdictCard({
   verdict,
+  subtitle,
   serial,
 }: VerdictCardProps): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +37,11 @@ export function VerdictCard({
       <AppText role="heading" variant="display" color={content} centered>
         {t(`check.verdicts.${verdict}.title`)}
       </AppText>
+      {subtitle !== undefined && (
+        <AppText variant="button" color={content} centered>
+          {subtitle}
+        </AppText>
+      )}
       {serial !== undefined && (
         <AppText variant="title" color={content} monospace centered selectable>
           {serial}

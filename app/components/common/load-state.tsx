@@ -14,7 +14,7 @@ interface LoadStateProps {
   onRetry: AsyncHandler;
 }
 
-/** Stands in for content that has not loaded: a spinner, or the error with a retry. */
+/** Replaces content that has not loaded: a spinner, or the error with a retry. */
 export function LoadState({ error, onRetry }: LoadStateProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();

@@ -3,10 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortItems } from '../../gear/item-search';
 import { getLanguage } from '../../i18n/i18n';
-import { useGear } from '../../store/account-context';
+import {
+  useAccount,
+  useItems,
+  useSyncStatus,
+} from '../../store/account-context';
 import { AppText } from '../common/app-text';
 import { Callout } from '../common/callout';
 import { ChoiceChips } from '../common/choice-chips';
+import { LoadState } from '../common/load-state';
 import { PillButton } from '../common/pill-button';
 import { Sheet } from '../sheets/sheet';
 import { useSheet } from '../sheets/sheet-context';
@@ -14,29 +19,27 @@ import { useExports } from './use-exports';
 
 interface ProofPackSheetProps {
   itemIds: string[];
-  /** Confirms the report that led here. */
-  successMessage?: string;
+  /** The items have just been reported. */
+  followsReport?: boolean;
 }
 
 export function ProofPackSheet({
   itemIds,
-  successMessage,
+  followsReport,
 }: ProofPackSheetProps): ReactElement {
   const { t } = useTranslation();
   const { close } = useSheet();
   const { exportProofPack } = useExports();
-  const items = useGear(gear => gear.items);
+  const { syncEngine } = useAccount();
+  const pullError = useSyncStatus(status => status.pullError);
+  const items = useItems(itemIds);
+  // Until the new flags have been pulled, the PDF would lack the incident.
+  const isReady = !followsReport || items.some(item => item.flag);
   const [language, setLanguage] = useState(getLanguage);
 
   function shareProofPack(): Promise<void> {
     close();
-    return exportProofPack(
-      sortItems(
-        itemIds.flatMap(id => items.get(id) ?? []),
-        'name',
-      ),
-      language,
-    );
+    return exportProofPack(sortItems(items, 'name'), language);
   }
 
   return (
@@ -46,13 +49,18 @@ export function ProofPackSheet({
         <PillButton
           icon="upload"
           label={t('exporting.shareProofPack')}
+          disabled={!isReady}
           onPress={shareProofPack}
         />
       }
     >
-      {successMessage !== undefined && (
-        <Callout tone="success" message={successMessage} />
+      {followsReport && (
+        <Callout
+          tone="success"
+          message={t('flag.published', { count: itemIds.length })}
+        />
       )}
+      {!isReady && <LoadState error={pullError} onRetry={syncEngine.syncNow} />}
       <AppText color="secondaryText">
         {t('exporting.proofPackExplanation')}
       </AppText>

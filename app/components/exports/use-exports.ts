@@ -67,7 +67,7 @@ export function useExports(): Exports {
       const onProgress = (
         receivedBytes: number,
         totalBytes: number | null,
-      ): void => reportProgress(totalBytes && receivedBytes / totalBytes);
+      ): void => reportProgress(totalBytes ? receivedBytes / totalBytes : null);
       await syncEngine.sendOutbox();
       await api.downloadFile(route, input, { path, signal, onProgress });
       return [{ path, name, mime: route.responseMime }];

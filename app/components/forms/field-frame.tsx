@@ -30,7 +30,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const colors = useColors();
-  const restingBorderColor = isFocused ? colors.accent : colors.hairline;
+  const validBorderColor = isFocused ? colors.accent : colors.hairline;
   const message = error ?? hint;
   useAnnouncement(error);
   return (
@@ -43,7 +43,7 @@ export function FieldFrame({
           styles.pill,
           {
             backgroundColor: colors.surface,
-            borderColor: error ? colors.danger : restingBorderColor,
+            borderColor: error ? colors.danger : validBorderColor,
           },
         ]}
       >

@@ -1,5 +1,9 @@
-import { serialSchema } from '@kitwarden/contract/serials';
-import type { ReactElement } from 'react';
+import {
+  normalizeSerial,
+  removeBoxLabelFormat,
+  serialSchema,
+} from '@kitwarden/contract/serials';
+import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScannedCode } from '../../device/camera';
@@ -11,6 +15,7 @@ const WEB_ADDRESS = /^(?:\w+:\/\/|www\.)/i;
 
 /** A serial can be typed, or scanned from a barcode. */
 export function SerialField<Values extends FieldValues, Output>({
+  hint,
   trailing,
   ...fieldProps
 }: TextFieldProps<Values, Output>): ReactElement {
@@ -20,6 +25,8 @@ export function SerialField<Values extends FieldValues, Output>({
     control: fieldProps.control,
     name: fieldProps.name,
   });
+
+  const [scannedSerial, setScannedSerial] = useState<string | null>(null);
 
   function describeRejection({
     text,
@@ -40,7 +47,9 @@ export function SerialField<Values extends FieldValues, Output>({
       describeRejection,
     });
     if (text !== null) {
-      field.onChange(text);
+      const serial = removeBoxLabelFormat(normalizeSerial(text));
+      field.onChange(serial);
+      setScannedSerial(serial);
     }
   }
 
@@ -48,6 +57,7 @@ export function SerialField<Values extends FieldValues, Output>({
     <TextField
       {...fieldProps}
       isCode
+      hint={field.value === scannedSerial ? t('scanner.verifySerial') : hint}
       trailing={
         <>
           <RoundButton

@@ -7,7 +7,7 @@ import { PillButton, type PillButtonProps } from '../common/pill-button';
 export interface SubmitButtonProps<
   Input extends FieldValues,
   Output,
-> extends Pick<PillButtonProps, 'label' | 'icon' | 'variant'> {
+> extends Pick<PillButtonProps, 'label' | 'icon' | 'variant' | 'disabled'> {
   form: ValidatedForm<Input, Output>;
 }
 

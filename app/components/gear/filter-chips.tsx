@@ -25,7 +25,7 @@ function ScrollingRow({ children }: { children: ReactNode }): ReactElement {
 export function FilterChips(): ReactElement {
   const { t } = useTranslation();
   const kits = useKits();
-  const { category, kitId, status, attention } = useGearList(
+  const { category, kitId, status, currency, attention } = useGearList(
     useShallow(list => omit(list.filter, ['query'])),
   );
   const updateFilter = useGearList(list => list.updateFilter);
@@ -55,6 +55,14 @@ export function FilterChips(): ReactElement {
             icon="xmark"
             isSelected
             onPress={() => updateFilter({ status: null })}
+          />
+        )}
+        {currency && (
+          <Chip
+            label={currency}
+            icon="xmark"
+            isSelected
+            onPress={() => updateFilter({ currency: null })}
           />
         )}
         {attention && (

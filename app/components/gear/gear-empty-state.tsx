@@ -17,7 +17,7 @@ export function GearEmptyState(): ReactElement {
   const navigation = useNavigation();
   const { syncEngine } = useAccount();
   const hasSynced = useGear(gear => gear.hasSynced);
-  const syncError = useSyncStatus(status => status.error);
+  const syncError = useSyncStatus(status => status.pullError);
   const showAddMenu = useAddMenu();
 
   // Before the first sync, "No gear yet" could be untrue.

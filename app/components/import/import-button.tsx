@@ -27,7 +27,7 @@ export function ImportButton({
   const { api, syncEngine } = useAccount();
   const { openGearList } = useTabNavigation();
 
-  function describeObstacle(): string | null {
+  function getDisabledReason(): string | null {
     if (questions.some(question => question.answer === null)) {
       return t('imports.answerFirst');
     }
@@ -41,17 +41,17 @@ export function ImportButton({
   }
 
   async function importRows(): Promise<void> {
-    const { added } = await syncEngine.runOnline([], () =>
+    const { added } = await syncEngine.runOnline(() =>
       importSpreadsheet(api, request),
     );
     showToast(t('imports.done', { count: added }));
     openGearList();
   }
 
-  const obstacle = describeObstacle();
+  const disabledReason = getDisabledReason();
   const omittedCount = counts.skipped + counts.invalid;
   const note =
-    obstacle ??
+    disabledReason ??
     (omittedCount > 0
       ? t('imports.omittedCount', { count: omittedCount })
       : null);
@@ -64,7 +64,7 @@ export function ImportButton({
       )}
       <PillButton
         label={t('imports.submit', { count: counts.added })}
-        disabled={isStale || obstacle !== null}
+        disabled={isStale || disabledReason !== null}
         isBusy={isStale}
         onPress={importRows}
       />

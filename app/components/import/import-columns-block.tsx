@@ -1,5 +1,6 @@
 import {
   COLUMN_TARGETS,
+  REPEATABLE_TARGETS,
   type ColumnTarget,
   type ImportColumn,
 } from '@kitwarden/contract/imports';
@@ -79,12 +80,10 @@ export function ImportColumnsBlock({
     });
     if (newTarget) {
       // An earlier choice of the same target would compete with this one.
-      const isShareable = ['serials', 'kit', 'notes', 'ignored'].includes(
-        newTarget,
-      );
+      const isRepeatable = REPEATABLE_TARGETS.includes(newTarget);
       const otherChoices = omitBy(
         options.targets ?? {},
-        chosen => chosen === newTarget && !isShareable,
+        chosen => chosen === newTarget && !isRepeatable,
       );
       onChange({
         targets: {

@@ -21,7 +21,7 @@ export function ImportOptionsBlock({
   onChange,
 }: ImportSettingsProps): ReactElement | null {
   const { t } = useTranslation();
-  const [usualCurrency] = usePreference('currency');
+  const [defaultCurrency] = usePreference('currency');
   const switches = SWITCHES.filter(({ countName }) => counts[countName] > 0);
   if (switches.length === 0 && counts.withoutCurrency === 0) {
     return null;
@@ -32,7 +32,7 @@ export function ImportOptionsBlock({
       label: t('fields.currency'),
       options: CURRENCIES,
       getOptionLabel: String,
-      value: options.defaultCurrency ?? usualCurrency,
+      value: options.defaultCurrency ?? defaultCurrency,
     });
     if (currency) {
       onChange({ defaultCurrency: currency });

@@ -40,7 +40,7 @@ function describeImportProblem(
     : `${joinDetails(getColumnName(preview, columnIndex), value)}: ${cause}`;
 }
 
-/** What one row of the file becomes, and what stands in its way. */
+/** What one row of the file becomes, and its problems. */
 export function ImportRowCard({
   preview,
   row,

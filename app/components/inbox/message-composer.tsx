@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { v4 as generateId } from 'uuid';
 import { refreshThreads } from '../../api/thread-queries';
-import { useIdempotentCall } from '../../api/use-idempotent-call';
 import { useValidatedForm } from '../../hooks/use-validated-form';
 import { useAccount } from '../../store/account-context';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -21,33 +21,44 @@ export function MessageComposer({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { messageDrafts, queryClient } = useAccount();
-  const callRoute = useIdempotentCall();
+  const { api, messageDrafts, queryClient } = useAccount();
+
   const draftKey =
     'threadId' in recipient ? recipient.threadId : recipient.flagId;
 
+  function saveDraft(text: string): void {
+    messageDrafts.set(draftKey, { text, idempotencyKey: generateId() });
+  }
+
   async function sendMessage({ text }: { text: string }): Promise<void> {
-    const sentDraft = form.getValues('text');
+    const sentDraft = messageDrafts.get(draftKey);
+    const options = { idempotencyKey: sentDraft?.idempotencyKey };
     if ('threadId' in recipient) {
-      await callRoute(threadRoutes.sendMessage, {
-        params: { id: recipient.threadId },
-        body: { text },
-      });
+      await api.callRoute(
+        threadRoutes.sendMessage,
+        { params: { id: recipient.threadId }, body: { text } },
+        options,
+      );
     } else {
-      await callRoute(threadRoutes.openThread, {
-        body: { flagId: recipient.flagId, text },
-      });
+      await api.callRoute(
+        threadRoutes.openThread,
+        { body: { flagId: recipient.flagId, text } },
+        options,
+      );
     }
     // Keeps whatever was typed while the request was in flight.
-    const remainingDraft = form.getValues('text').replace(sentDraft, '');
-    messageDrafts.set(draftKey, remainingDraft);
-    form.setValue('text', remainingDraft);
+    const currentText = form.getValues('text').trimStart();
+    const remainingText = currentText.startsWith(text)
+      ? currentText.slice(text.length).trimStart()
+      : currentText;
+    saveDraft(remainingText);
+    form.setValue('text', remainingText);
     refreshThreads(queryClient);
   }
 
   const form = useValidatedForm(
     threadRoutes.sendMessage.body,
-    { text: messageDrafts.get(draftKey) ?? '' },
+    { text: messageDrafts.get(draftKey)?.text ?? '' },
     sendMessage,
   );
   const { field, fieldState } = useController({
@@ -59,7 +70,7 @@ export function MessageComposer({
     ?.message;
 
   function updateDraft(text: string): void {
-    messageDrafts.set(draftKey, text);
+    saveDraft(text);
     field.onChange(text);
   }
 

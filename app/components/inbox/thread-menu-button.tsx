@@ -34,7 +34,7 @@ export function ThreadMenuButton({ thread }: { thread: Thread }): ReactElement {
   }
 
   function showThreadMenu(): Promise<unknown> {
-    return showMenu(alias, [
+    return showMenu<unknown>(alias, [
       {
         icon: 'flag',
         label: t('moderation.thread.title'),

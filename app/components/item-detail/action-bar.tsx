@@ -97,7 +97,7 @@ export function ActionBar({ item }: { item: Item }): ReactElement {
             icon="triangle-exclamation"
             label={t('item.actions.report')}
             disabled={getFlagError(item) !== null}
-            onPress={() => openSheet(<FlagSheet items={[item]} />)}
+            onPress={() => openSheet(<FlagSheet candidateIds={[itemId]} />)}
           />
         )}
         <ActionButton
@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
-    gap: 4,
+    rowGap: 8,
   },
   action: { alignItems: 'center', gap: 4 },
   disc: {

@@ -1,14 +1,13 @@
 import {
   DOCUMENT_TYPES,
+  type DocumentFields,
   documentFieldsSchema,
 } from '@kitwarden/contract/files';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { suggestDocumentTitle } from '../../gear/document-title';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useValidatedForm } from '../../hooks/use-validated-form';
-import { useAccount } from '../../store/account-context';
 import type { Attachment } from '../../store/gear-replica';
 import { ChoiceChips } from '../common/choice-chips';
 import { ListRow } from '../common/list-row';
@@ -17,28 +16,26 @@ import { FormSheet } from '../sheets/form-sheet';
 import { useSheet } from '../sheets/sheet-context';
 
 interface DocumentSheetProps {
-  itemId: string;
-  attachment: Attachment;
+  initialFields: DocumentFields;
+  /** The picked file of a new document. */
+  attachment?: Attachment;
+  onSave: (fields: DocumentFields) => Promise<void>;
 }
 
 export function DocumentSheet({
-  itemId,
+  initialFields,
   attachment,
+  onSave,
 }: DocumentSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const { close } = useSheet();
-  const { saveChanges } = useAccount();
-  const { file, pickedName } = attachment;
 
   const form = useValidatedForm(
     documentFieldsSchema,
-    { type: 'invoice', title: suggestDocumentTitle(pickedName) },
+    initialFields,
     async fields => {
-      await saveChanges(
-        [{ kind: 'addDocument', itemId, file, fields }],
-        [attachment],
-      );
+      await onSave(fields);
       close();
     },
   );
@@ -49,15 +46,18 @@ export function DocumentSheet({
 
   return (
     <FormSheet
-      title={t('documents.add')}
+      title={attachment ? t('documents.add') : t('documents.edit')}
       form={form}
       submitLabel={t('common.save')}
+      hasUnsavedFile={attachment !== undefined}
     >
-      <ListRow
-        icon="paperclip"
-        label={pickedName}
-        description={formatFileSize(file.sizeBytes)}
-      />
+      {attachment && (
+        <ListRow
+          icon="paperclip"
+          label={attachment.pickedName}
+          description={formatFileSize(attachment.file.sizeBytes)}
+        />
+      )}
       <ChoiceChips
         label={t('fields.type')}
         options={DOCUMENT_TYPES}

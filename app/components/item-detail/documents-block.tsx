@@ -4,8 +4,10 @@ import { getEditError } from '@kitwarden/contract/status';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { suggestDocumentTitle } from '../../gear/document-title';
 import { joinDetails } from '../../gear/item-text';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useAccount } from '../../store/account-context';
 import { openSheet } from '../../store/sheet-store';
 import { AccentRow } from '../common/accent-row';
 import { Block } from '../common/block';
@@ -18,12 +20,34 @@ export function DocumentsBlock({ item }: { item: Item }): ReactElement {
   const { t } = useTranslation();
   const { formatFileSize } = useFormatters();
   const navigation = useNavigation();
+  const { saveChanges } = useAccount();
   const { pickDocument } = useAttachmentPicker();
 
   async function addDocument(): Promise<void> {
     const attachment = await pickDocument();
     if (attachment) {
-      openSheet(<DocumentSheet itemId={item.id} attachment={attachment} />);
+      openSheet(
+        <DocumentSheet
+          attachment={attachment}
+          initialFields={{
+            type: 'invoice',
+            title: suggestDocumentTitle(attachment.pickedName),
+          }}
+          onSave={fields =>
+            saveChanges(
+              [
+                {
+                  kind: 'addDocument',
+                  itemId: item.id,
+                  file: attachment.file,
+                  fields,
+                },
+              ],
+              [attachment],
+            )
+          }
+        />,
+      );
     }
   }
 

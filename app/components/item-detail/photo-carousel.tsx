@@ -62,7 +62,7 @@ export function PhotoCarousel({ item }: { item: Item }): ReactElement {
       <Touchable
         aria-label={t('files.photoNumber', { number: index + 1 })}
         onPress={() =>
-          navigation.navigate('Photo', { fileKey, itemName: item.name })
+          navigation.navigate('Photo', { itemId: item.id, photoIndex: index })
         }
         style={[styles.page, { width, height }]}
       >

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAccount } from '../../store/account-context';
 import { Card } from '../common/card';
 import { Icon } from '../common/icon';
+import { RoundButton } from '../common/round-button';
 import { TextButton } from '../common/text-button';
 import { UploadMeter } from '../files/upload-meter';
 import { useAttachmentPicker } from '../files/use-attachment-picker';
@@ -19,8 +20,11 @@ export function PhotosBlock({ item }: { item: Item }): ReactElement {
   const { pickPhotos } = useAttachmentPicker();
   const windowWidth = useWindowDimensions().width;
 
+  const freeSlotCount = MAX_PHOTOS_PER_ITEM - item.photoKeys.length;
+  const canAddPhotos = freeSlotCount > 0 && getEditError(item) === null;
+
   async function addPhotos(): Promise<void> {
-    const attachments = await pickPhotos(MAX_PHOTOS_PER_ITEM);
+    const attachments = await pickPhotos(freeSlotCount);
     await saveChanges(
       attachments.map(({ file }) => ({
         kind: 'addPhoto',
@@ -39,7 +43,7 @@ export function PhotosBlock({ item }: { item: Item }): ReactElement {
           size={56}
           color="secondaryText"
         />
-        {getEditError(item) === null && (
+        {canAddPhotos && (
           <TextButton label={t('files.addPhotos')} onPress={addPhotos} />
         )}
       </Card>
@@ -49,12 +53,23 @@ export function PhotosBlock({ item }: { item: Item }): ReactElement {
     <View>
       {/* After a rotation the old scroll offset would lie between two photos. */}
       <PhotoCarousel key={windowWidth} item={item} />
+      {canAddPhotos && (
+        <View style={styles.addButton}>
+          <RoundButton
+            icon="plus"
+            label={t('files.addPhotos')}
+            fill="page"
+            onPress={addPhotos}
+          />
+        </View>
+      )}
       <UploadMeter fileKeys={item.photoKeys} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  addButton: { position: 'absolute', top: 8, right: 8 },
   placeholder: {
     flexDirection: 'column',
     justifyContent: 'center',

@@ -1,4 +1,3 @@
-import { pickChangedFields } from '@kitwarden/contract/changed-fields';
 import type { Item } from '@kitwarden/contract/items';
 import {
   SERVICE_DEFAULTS,
@@ -13,6 +12,7 @@ import { v4 as generateId } from 'uuid';
 import type { z } from 'zod';
 import type { Change } from '../../gear/change';
 import { suggestDocumentTitle } from '../../gear/document-title';
+import { pickEditedFields } from '../../gear/edited-fields';
 import { useValidatedForm } from '../../hooks/use-validated-form';
 import { useAccount } from '../../store/account-context';
 import { usePreference } from '../../store/app-context';
@@ -75,7 +75,7 @@ export function ServiceSheet({
           kind: 'editService',
           itemId,
           serviceId: service.id,
-          fields: pickChangedFields(service, fields),
+          fields: pickEditedFields(service, fields),
         }
       : { kind: 'createService', itemId, serviceId: generateId(), fields };
     await saveChanges([...uploads, serviceChange], keptAttachments);

@@ -24,7 +24,7 @@ export function DuplicateWarning({
   const serials = rows.map(row => normalizeSerial(row.text));
   const keys = getDuplicateKeys({ manufacturer, serials });
   const duplicate = useOwnedItems()
-    // Comparing serials first spares normalising every manufacturer at each keystroke.
+    // Comparing serials first avoids normalising every manufacturer at each keystroke.
     .filter(
       item =>
         item.id !== itemId &&

@@ -1,4 +1,3 @@
-import { pickChangedFields } from '@kitwarden/contract/changed-fields';
 import {
   type ItemFields,
   itemFieldsSchema,
@@ -11,6 +10,7 @@ import { compact, difference, intersection, uniq } from 'es-toolkit';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { Change } from '../../gear/change';
+import { pickEditedFields } from '../../gear/edited-fields';
 import type { Attachment } from '../../store/gear-replica';
 import { moneyInputSchema, toMoneyInput } from '../forms/money-input';
 
@@ -80,7 +80,7 @@ export function toItemChanges(
       ? {
           kind: 'editItem',
           itemId,
-          fields: pickChangedFields(original, fields),
+          fields: pickEditedFields(original, fields),
         }
       : { kind: 'createItem', itemId, fields },
     // Removals come first, so that they make room for the additions.

@@ -24,13 +24,13 @@ export function SerialsField({
   });
   const rows = useWatch({ control, name: 'serials' });
   const [ownNumber, setOwnNumber] = useState<string | null>(null);
-  const vacantIndex = rows.findIndex(
+  const emptyRowIndex = rows.findIndex(
     ({ text }) => text.trim() === '' || isPlaceholderSerial(text),
   );
 
   function assignOwnNumber(): void {
     const serial = generateOwnNumber();
-    form.setValue(`serials.${vacantIndex}.text`, serial, {
+    form.setValue(`serials.${emptyRowIndex}.text`, serial, {
       shouldDirty: true,
       shouldValidate: true,
     });
@@ -66,14 +66,14 @@ export function SerialsField({
         />
       ))}
       <ChipRow>
-        {vacantIndex >= 0 && (
+        {emptyRowIndex >= 0 && (
           <Chip
             icon="tag"
             label={t('editor.useOwnNumber')}
             onPress={assignOwnNumber}
           />
         )}
-        {vacantIndex < 0 && fields.length < MAX_SERIALS_PER_ITEM && (
+        {emptyRowIndex < 0 && fields.length < MAX_SERIALS_PER_ITEM && (
           <Chip
             icon="plus"
             label={t('editor.addSerial')}

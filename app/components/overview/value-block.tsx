@@ -72,7 +72,7 @@ export function ValueBlock({
               t('common.itemCount', { count }),
             )}
             value={formatMoney(sum)}
-            onPress={() => openGearList({ category })}
+            onPress={() => openGearList({ category, currency: total.currency })}
           />
         ),
       )}

@@ -3,15 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../store/account-context';
+import { openSheet } from '../../store/sheet-store';
 import { showToast } from '../../store/toasts';
 import { ActionRow } from '../common/action-row';
 import { Block } from '../common/block';
 import { confirmAction } from '../sheets/confirm-sheet';
+import { DeleteAccountSheet } from './delete-account-sheet';
 
 export function AccountBlock(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useAccount();
+  const { api } = useAccount();
 
   async function signOutOtherDevices(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -20,21 +22,8 @@ export function AccountBlock(): ReactElement {
       confirmLabel: t('settings.signOutOthersConfirm'),
     });
     if (isConfirmed) {
-      await account.api.callRoute(accountRoutes.deleteOtherSessions, {});
+      await api.callRoute(accountRoutes.deleteOtherSessions, {});
       showToast(t('settings.signedOutOthers'));
-    }
-  }
-
-  async function deleteAccount(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('settings.deleteAccount'),
-      message: t('settings.deleteAccountMessage'),
-      confirmLabel: t('settings.deleteAccountConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await account.deleteAccount();
-      showToast(t('settings.accountDeleted'));
     }
   }
 
@@ -59,7 +48,7 @@ export function AccountBlock(): ReactElement {
         icon="user-xmark"
         label={t('settings.deleteAccount')}
         isDestructive
-        onPress={deleteAccount}
+        onPress={() => openSheet(<DeleteAccountSheet />)}
       />
     </Block>
   );

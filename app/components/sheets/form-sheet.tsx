@@ -7,10 +7,12 @@ import { useSheet } from './sheet-context';
 
 interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
   SubmitButtonProps<Input, Output>,
-  'form' | 'variant'
+  'form' | 'variant' | 'disabled'
 > {
   title: string;
   submitLabel: string;
+  /** Closing asks first even if nothing was typed. */
+  hasUnsavedFile?: boolean;
   children: ReactNode;
 }
 
@@ -20,13 +22,20 @@ export function FormSheet<Input extends FieldValues, Output>({
   form,
   submitLabel,
   variant,
+  disabled,
+  hasUnsavedFile,
   children,
 }: FormSheetProps<Input, Output>): ReactElement {
   const { close } = useSheet();
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
 
   async function dismissForm(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) {
+    // A request in flight cannot be discarded, so the sheet waits for its outcome.
+    if (isSubmitting) {
+      return;
+    }
+    const hasUnsavedInput = isDirty || hasUnsavedFile;
+    if (!hasUnsavedInput || (await confirmDiscard())) {
       close();
     }
   }
@@ -36,7 +45,12 @@ export function FormSheet<Input extends FieldValues, Output>({
       title={title}
       onDismiss={dismissForm}
       footer={
-        <SubmitButton form={form} label={submitLabel} variant={variant} />
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          variant={variant}
+          disabled={disabled}
+        />
       }
     >
       {children}

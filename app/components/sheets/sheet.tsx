@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -30,6 +30,9 @@ import { useSheet } from './sheet-context';
 const ANIMATION_MS = 220;
 const REDUCED_ANIMATION_MS = 1;
 
+/** The second tap of a double tap must not hit the button that slides in under it. */
+const FOOTER_INPUT_DELAY_MS = 450;
+
 export interface SheetProps {
   title: string;
   /** Replaces closing when the user taps the close button or the backdrop. */
@@ -55,6 +58,18 @@ export function Sheet({
   const isFooterPinned = !useIsShortWindow();
   const bottomInset = isCentered ? 0 : insets.bottom;
   useAnnouncement(title);
+
+  const [isFooterInert, setIsFooterInert] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsFooterInert(false),
+      FOOTER_INPUT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+  const footerView = footer && (
+    <View style={[styles.footer, isFooterInert && styles.inert]}>{footer}</View>
+  );
 
   return (
     <Modal
@@ -116,11 +131,9 @@ export function Sheet({
           </View>
           <ScrollColumn>
             {children}
-            {!isFooterPinned && footer}
+            {!isFooterPinned && footerView}
           </ScrollColumn>
-          {isFooterPinned && footer && (
-            <View style={styles.footer}>{footer}</View>
-          )}
+          {isFooterPinned && footerView}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -156,4 +169,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
   },
   footer: { gap: 8, padding: GAP },
+  inert: { pointerEvents: 'box-only' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../api/error-text';
+import { type Change, matchItemChanges } from '../../gear/change';
 import { describeFields } from '../../gear/field-text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useShareStoredFile } from '../../hooks/use-share-stored-file';
@@ -13,6 +14,9 @@ import { Chip } from '../common/chip';
 import { ChipRow } from '../common/chip-row';
 import { UploadMeter } from '../files/upload-meter';
 import { confirmAction } from '../sheets/confirm-sheet';
+
+/** In these an empty value clears a field, so it is worth showing. */
+const EDIT_KINDS: Change['kind'][] = ['editItem', 'editLoan', 'editService'];
 
 export function OutboxEntryBlock({
   entry,
@@ -27,9 +31,8 @@ export function OutboxEntryBlock({
   const file = 'file' in change ? change.file : null;
   const isRefused = delivery.state === 'refused';
 
-  // In an edit an empty value clears a field. In anything new it says nothing.
   const content = describeFields('fields' in change ? change.fields : {})
-    .filter(({ value }) => value !== null || change.kind.startsWith('edit'))
+    .filter(({ value }) => value !== null || EDIT_KINDS.includes(change.kind))
     .map(({ label, value }) => `${label}: ${value ?? t('common.notSet')}`)
     .join('\n');
 
@@ -41,12 +44,22 @@ export function OutboxEntryBlock({
   async function discardEntry(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
+      message:
+        change.kind === 'createItem'
+          ? t('sync.discardItemMessage')
+          : t('sync.discardMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
     if (isConfirmed) {
-      outboxStore.getState().removeEntries([id]);
+      const { entries, removeEntries } = outboxStore.getState();
+      const dependents =
+        change.kind === 'createItem'
+          ? entries.filter(other =>
+              matchItemChanges(change.itemId)(other.change),
+            )
+          : [];
+      removeEntries([id, ...dependents.map(other => other.id)]);
     }
   }
 

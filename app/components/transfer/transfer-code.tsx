@@ -53,7 +53,7 @@ export function TransferCode({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await syncEngine.runOnline([], () =>
+      await syncEngine.runOnline(() =>
         callRoute(transferRoutes.cancelTransfer, { params: { id: itemId } }),
       );
     }

@@ -1,8 +1,9 @@
 import type { Item } from '@kitwarden/contract/items';
 import { transferRoutes } from '@kitwarden/contract/routes/transfers';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIdempotentCall } from '../../api/use-idempotent-call';
+import { matchItemChanges } from '../../gear/change';
 import { joinDetails } from '../../gear/item-text';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useAccount } from '../../store/account-context';
@@ -66,18 +67,26 @@ function PrivateRows({
   );
 }
 
-export function TransferOffer({ item }: { item: Item }): ReactElement {
+interface TransferOfferProps {
+  item: Item;
+  keepPrivate: boolean;
+  onKeepPrivateChange: (keepPrivate: boolean) => void;
+}
+
+export function TransferOffer({
+  item,
+  keepPrivate,
+  onKeepPrivateChange,
+}: TransferOfferProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useAccount();
   const callRoute = useIdempotentCall();
-  const [keepPrivate, setKeepPrivate] = useState(false);
 
   function createCode(): Promise<unknown> {
-    return syncEngine.runOnline([item.id], () =>
-      callRoute(transferRoutes.createTransfer, {
-        params: { id: item.id },
-        body: { keepPrivate },
-      }),
+    const input = { params: { id: item.id }, body: { keepPrivate } };
+    return syncEngine.runOnline(
+      () => callRoute(transferRoutes.createTransfer, input),
+      matchItemChanges(item.id),
     );
   }
 
@@ -87,7 +96,7 @@ export function TransferOffer({ item }: { item: Item }): ReactElement {
         icon="lock"
         label={t('transfer.keepPrivate')}
         value={keepPrivate}
-        onChange={setKeepPrivate}
+        onChange={onKeepPrivateChange}
       />
       <Block title={t('transfer.included')} note={t('transfer.alwaysIncluded')}>
         {!keepPrivate && <PrivateRows item={item} color="transfer" />}

@@ -8,6 +8,7 @@ import { formatManufacturerAndModel, joinDetails } from '../../gear/item-text';
 import { useTabNavigation } from '../../hooks/use-tab-navigation';
 import { useAccount } from '../../store/account-context';
 import { showToast } from '../../store/toasts';
+import { PublicFlagActions } from '../check/public-flag-actions';
 import { PublicFlagBlock } from '../check/public-flag-block';
 import { AccentRow } from '../common/accent-row';
 import { Block } from '../common/block';
@@ -39,7 +40,7 @@ export function TransferSummary({
   );
 
   async function acceptTransfer(): Promise<void> {
-    const { itemId } = await syncEngine.runOnline([], () =>
+    const { itemId } = await syncEngine.runOnline(() =>
       callRoute(transferRoutes.acceptTransfer, { body }),
     );
     showToast(t('transfer.accepted'));
@@ -71,7 +72,9 @@ export function TransferSummary({
           key={flag.flagId}
           flag={flag}
           isSimilar={!item.serials.includes(flag.serialNorm)}
-        />
+        >
+          <PublicFlagActions flag={flag} />
+        </PublicFlagBlock>
       ))}
       {!areAllSerialsChecked && (
         <Callout tone="warning" message={t('transfer.serialsNotChecked')} />

@@ -67,6 +67,7 @@ export const settings = defineTable(
     deleteAccount: 'Delete account',
     deleteAccountMessage:
       'Your gear, photos and documents are erased for good, your reports are withdrawn and your transfers are cancelled. Export everything first if you want to keep it.',
+    deleteAccountHint: 'To confirm, type {{email}}',
     deleteAccountConfirm: 'Delete for good',
     accountDeleted: 'Your account has been deleted.',
     archived: {
@@ -119,6 +120,7 @@ export const settings = defineTable(
     deleteAccount: 'Fiók törlése',
     deleteAccountMessage:
       'Az eszközeidet, fotóidat és dokumentumaidat végleg töröljük, a bejelentéseidet és a függő átadásaidat visszavonjuk. Ha megtartanád az adataidat, előbb exportáld őket.',
+    deleteAccountHint: 'A megerősítéshez írd be: {{email}}',
     deleteAccountConfirm: 'Végleges törlés',
     accountDeleted: 'A fiókodat töröltük.',
     archived: {
@@ -128,7 +130,7 @@ export const settings = defineTable(
         'Ha átadáskor megtartod a vásárlási adatokat és a dokumentumokat, itt találod meg őket.',
     },
     deleted: {
-      title: 'Nemrég töröltek',
+      title: 'Törölt eszközök',
       emptyTitle: 'Nincs törölt eszköz',
       emptyMessage:
         'A törölt eszközt {{days}} napig visszaállíthatod innen, a fájljai nélkül.',

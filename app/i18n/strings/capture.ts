@@ -12,6 +12,8 @@ export const files = defineTable(
     fromFiles: 'Files',
     photoCount: 'Photos ({{current}} of {{max}})',
     photoNumber: 'Photo {{number}}',
+    previousPhoto: 'Previous photo',
+    nextPhoto: 'Next photo',
     cover: 'Cover',
     makeCover: 'Use as cover',
     removePhoto: 'Remove photo',
@@ -28,8 +30,10 @@ export const files = defineTable(
     fromFiles: 'Fájlok',
     photoCount: 'Fotók ({{current}}/{{max}})',
     photoNumber: '{{number}}. fotó',
+    previousPhoto: 'Előző fotó',
+    nextPhoto: 'Következő fotó',
     cover: 'Borító',
-    makeCover: 'Legyen ez a borítókép',
+    makeCover: 'Legyen ez a borító',
     removePhoto: 'Fotó törlése',
     uploading: 'Feltöltés',
     tooLarge: 'A fájl mérete {{size}}. Legfeljebb {{max}} MB lehet.',
@@ -45,6 +49,8 @@ export const scanner = defineTable(
     barcodeHint:
       'Point the camera at the barcode marked S/N, on the box or the label.',
     scanAgain: 'Scan again',
+    verifySerial:
+      'Compare this with the serial on the gear: a box can add characters to it.',
     productCode:
       'That is the shop’s barcode (EAN or UPC), not a serial: every such box has the same one. Look for the barcode marked S/N.',
     notASerial:
@@ -60,6 +66,8 @@ export const scanner = defineTable(
     barcodeHint:
       'Irányítsd a kamerát a dobozon vagy a címkén lévő, S/N jelű vonalkódra.',
     scanAgain: 'Új beolvasás',
+    verifySerial:
+      'Vesd össze az eszközön lévő sorozatszámmal: a dobozon további karakterek is állhatnak mellette.',
     productCode:
       'Ez a bolti vonalkód (EAN vagy UPC), nem sorozatszám: minden ilyen dobozon ugyanez áll. Keresd az S/N jelűt.',
     notASerial: 'Ez a kód nem sorozatszám. Keresd az S/N jelű vonalkódot.',
@@ -86,13 +94,13 @@ export const photoReading = defineTable(
     skipLens: 'Not now',
   },
   {
-    title: 'Kiolvasás fotóból',
-    addHint: 'A géppel készült képben gyakran benne van a sorozatszáma',
+    title: 'Beolvasás fotóból',
+    addHint: 'A fotó gyakran tartalmazza a kamera sorozatszámát',
     checkHint: 'Az eladó próbaképében gyakran benne van a sorozatszám',
     verifySerial:
-      'Ezt a sorozatszámot a fotóból olvastuk ki. Vesd össze azzal, ami az eszközön áll.',
+      'Ezt a sorozatszámot a fotóból olvastuk be. Vesd össze azzal, ami az eszközön áll.',
     noSerial:
-      'Ebben a fotóban nincs sorozatszám. Egyes gépek és objektívek nem rögzítik, a képszerkesztők és az üzenetküldők pedig gyakran törlik. Próbálj ki egy eredeti fájlt, vagy írd be az eszközről.',
+      'Ebben a fotóban nincs sorozatszám. Egyes kamerák és objektívek nem rögzítik, a képszerkesztők és az üzenetküldők pedig gyakran törlik. Próbálj ki egy eredeti fájlt, vagy írd be az eszközről.',
     chooseSerial: 'Melyik sorozatszámot ellenőrzöd?',
     lensTitle: 'Az objektívet is hozzáadod?',
     lensMessage: 'A kamerát elmentettük. A fotó ezzel készült: {{name}}.',
@@ -164,7 +172,7 @@ export const imports = defineTable(
     sheet: 'Munkalap',
     headerRow: 'Fejléc',
     noHeader: 'Nincs fejléc',
-    question: '„{{column}}” oszlop: mit jelent ez az érték: {{example}}?',
+    question: 'Mit jelent ez az érték: {{example}}? (Oszlop: {{column}})',
     asFraction: '{{value}} (tizedes tört)',
     asThousands: '{{value}} (egész szám)',
     answerFirst: 'Előbb válaszolj a fenti kérdésre.',

@@ -105,7 +105,7 @@ export const categories = defineTable(
     drone: 'Drón',
     audio: 'Hangtechnika',
     lighting: 'Világítás',
-    accessory: 'Kiegészítő',
+    accessory: 'Tartozék',
     other: 'Egyéb',
   },
 );
@@ -167,7 +167,7 @@ export const fields = defineTable(
     currency: 'Pénznem',
     seller: 'Eladó',
     warrantyEnd: 'Garancia vége',
-    warrantyNotes: 'Megjegyzés a garanciához',
+    warrantyNotes: 'Garancia részletei',
     notes: 'Megjegyzés',
     borrowerName: 'Kölcsönvevő neve',
     contactNote: 'Elérhetőség',

@@ -13,11 +13,15 @@ export const errors = defineTable(
     ...mapValues(ERRORS, ([, message]): string => message),
     offline: 'You are offline.',
     localFileMissing: 'The file is no longer on this device.',
+    changeRefused:
+      'An earlier edit of this gear could not be saved. See Sync in Settings, or try again to go on without it.',
     unexpected: 'That did not work. Try again.',
   },
   {
     offline: 'Nincs internetkapcsolat.',
     localFileMissing: 'A fájl már nincs meg ezen a készüléken.',
+    changeRefused:
+      'Az eszköz egy korábbi módosítását nem sikerült menteni. Nézd meg a Beállításokban, a Szinkronizálás alatt, vagy próbáld újra, ha nélküle folytatnád.',
     unexpected: 'Ez most nem sikerült. Próbáld újra.',
 
     required: 'Töltsd ki ezt a mezőt.',
@@ -34,6 +38,7 @@ export const errors = defineTable(
     serialLength: `A sorozatszám ${MIN_LENGTH.serial}–${MAX_LENGTH.serial} karakter hosszú lehet.`,
     serialPlaceholder:
       'Ez nem sorozatszám. Ha az eszköznek nincs, adj neki saját azonosítót.',
+    severalSerials: 'Egyszerre egy sorozatszámot adj meg.',
     invalidAmount: 'Adj meg egy összeget, például: 1299,50.',
     ambiguousAmount:
       'Ez kétféleképpen is érthető: {{grouped}} vagy {{fractional}}. Írd be ezreselválasztó nélkül, legfeljebb két tizedesjeggyel.',
@@ -54,6 +59,8 @@ export const errors = defineTable(
     itemReadOnly: 'Az eszköz nem módosítható, amíg átadás alatt van.',
     itemArchived: 'Az archivált eszköz nem módosítható.',
     alreadyLent: 'Ezt az eszközt már kölcsönadtad.',
+    flaggedSinceDeletion:
+      'Az eszközt időközben elveszettként vagy lopottként jelentetted be, ezért nem töröltük.',
     limitReached: 'Elérted a felső határt: {{max}}.',
     itemDeleted: 'Ezt az eszközt már törölted.',
     itemTransferred: 'Ez az eszköz már az új tulajdonosáé.',
@@ -98,7 +105,7 @@ export const errors = defineTable(
     unclosedQuote: 'Lezáratlan idézőjel van ebben a sorban: {{row}}.',
     invalidRows: 'Néhány sor hibás. Javítsd ki vagy hagyd ki őket.',
     spreadsheetTooLarge:
-      'Ez a táblázat túl nagy. Másold az eszközöket kisebb, legfeljebb 5000 soros fájlokba, és azokat importáld.',
+      'Ez a táblázat túl nagy. Másold az eszközöket kisebb fájlokba, és azokat importáld.',
     noRows: 'A fájlban nincs importálható sor.',
     unreadablePhoto: 'Ez a fájl nem JPEG-, HEIC- vagy RAW-fotó.',
     truncatedPhoto:

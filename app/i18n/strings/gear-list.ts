@@ -55,7 +55,7 @@ export const gear = defineTable(
     nothingOpenTitle: 'Nincs megnyitott eszköz',
     nothingOpenMessage: 'Válassz egyet a listából, és itt látod az adatlapját.',
     addItem: 'Új eszköz',
-    addWithoutTyping: 'Kezdd fotóból vagy táblázatból',
+    addWithoutTyping: 'Hozzáadás fotóból vagy táblázatból',
     otherWaysToAdd: 'Hozzáadás gépelés nélkül',
     select: 'Eszközök kijelölése',
     endSelection: 'Kijelölés vége',
@@ -87,8 +87,8 @@ export const kits = defineTable(
     title: 'Készletek',
     explanation:
       'Tedd egy készletbe, amit együtt hordasz. Így egy lépésben bejelentheted, kölcsönadhatod vagy exportálhatod.',
-    none: 'Nincs készletben',
-    addTo: 'Készletbe rakás',
+    none: 'Egyik készletben sincs',
+    addTo: 'Hozzáadás készlethez',
     create: 'Új készlet',
     rename: 'Készlet átnevezése',
     name: 'Készlet neve',
@@ -118,7 +118,7 @@ export const overview = defineTable(
   },
   {
     title: 'Áttekintés',
-    valueIn: 'Beszerzési érték ({{currency}})',
+    valueIn: 'Vásárlási érték ({{currency}})',
     attention: 'Teendők',
     noAttention: 'Minden rendben van.',
     reasons: {

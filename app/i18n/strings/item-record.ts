@@ -30,8 +30,16 @@ export const item = defineTable(
       'The photos and documents of “{{name}}” are erased for good. The rest of its record can be restored from Settings for {{days}} days.',
     deleteEndsReport:
       'Its report ends, so a serial check will no longer find it.',
-    missingTitle: 'No longer in your gear',
-    missingMessage: 'It has gone to its new owner, or has been deleted.',
+    missing: {
+      unknown: {
+        title: 'No longer in your gear',
+        message: 'It has gone to its new owner, or has been deleted.',
+      },
+      transferred: {
+        title: 'Transferred',
+        message: 'The new owner has accepted the item.',
+      },
+    },
     backToList: 'Go to Gear',
   },
   {
@@ -41,7 +49,7 @@ export const item = defineTable(
     noPurchase: 'Nincsenek vásárlási adatok.',
     more: 'Egyebek',
     actions: {
-      lend: 'Kölcsön',
+      lend: 'Kölcsönadás',
       returned: 'Visszakerült',
       report: 'Bejelentés',
       recovered: 'Megkerült',
@@ -63,8 +71,16 @@ export const item = defineTable(
       '„{{name}}”: a fotói és a dokumentumai végleg törlődnek. A többi adatát {{days}} napig visszaállíthatod a Beállításokban.',
     deleteEndsReport:
       'A bejelentése megszűnik, így az ellenőrzés többé nem találja meg.',
-    missingTitle: 'Már nincs a felszerelésedben',
-    missingMessage: 'Átkerült az új tulajdonosához, vagy törölted.',
+    missing: {
+      unknown: {
+        title: 'Már nincs a felszerelésedben',
+        message: 'Átkerült az új tulajdonosához, vagy törölted.',
+      },
+      transferred: {
+        title: 'Átadva',
+        message: 'Az új tulajdonos átvette az eszközt.',
+      },
+    },
     backToList: 'Vissza a felszereléshez',
   },
 );
@@ -136,6 +152,7 @@ export const documents = defineTable(
     title: 'Documents',
     none: 'No documents. An invoice is the strongest proof that it is yours.',
     add: 'Add document',
+    edit: 'Edit document',
     types: {
       invoice: 'Invoice',
       warranty: 'Warranty',
@@ -149,6 +166,7 @@ export const documents = defineTable(
     title: 'Dokumentumok',
     none: 'Nincs dokumentum. A számla bizonyítja a legjobban, hogy az eszköz a tiéd.',
     add: 'Új dokumentum',
+    edit: 'Dokumentum módosítása',
     types: {
       invoice: 'Számla',
       warranty: 'Garancialevél',

@@ -33,7 +33,7 @@ export const inbox = defineTable(
     message: 'Üzenet',
     send: 'Küldés',
     firstMessageHint:
-      'Írd meg a tulajdonosnak, hol és mikor láttad az eszközt. Egymásnak csak a becenevét látjátok.',
+      'Írd meg a tulajdonosnak, hol és mikor láttad az eszközt. Csak egymás becenevét látjátok.',
     readOnly: 'Ez a beszélgetés lezárult, már csak olvasni lehet.',
     block: 'Letiltás',
     blockTitle: 'Letiltod ezt a felhasználót?',
@@ -52,7 +52,7 @@ export const moderation = defineTable(
         'A moderator gets a copy of this conversation. The other person is not told.',
     },
     flag: {
-      title: 'Report as false',
+      title: 'Tell a moderator it is false',
       explanation:
         'A moderator will review this report. Its owner is not told who asked.',
     },

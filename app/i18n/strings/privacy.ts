@@ -5,11 +5,11 @@ export const privacy = defineTable(
     title: 'Privacy',
     storage: {
       title: 'What we keep',
-      text: 'Your e-mail address, alias, language and time zone, the gear and files that you add, and your messages. They are kept on our own server, with no advertising or tracking. Location data is removed from every picture. Spreadsheets and photos that you send only to be read are not kept.',
+      text: 'Your e-mail address, alias, language and time zone, the gear and files that you add, and your messages. They are kept on our own server, with no advertising or tracking. Location data is removed from every uploaded picture. Spreadsheets and photos that you send only to be read are not kept.',
     },
     reports: {
       title: 'What a report shows',
-      text: 'Your gear is private until you report it lost or stolen. Then anyone who is signed in and checks its serial, or a similar one, sees the serial, category, manufacturer and model, with the report’s type, date and public note. They never see your address, the place or the police reference.',
+      text: 'Your gear is private until you report it lost or stolen. Then anyone who is signed in and checks its serial, or a similar one, sees the serial, category, manufacturer and model, with the report’s type, date and public note. They never see your e-mail address, the place or the police reference.',
     },
     checks: {
       title: 'When you check a serial',
@@ -25,22 +25,22 @@ export const privacy = defineTable(
     },
     deletion: {
       title: 'Deleting',
-      text: 'A deleted item loses its files at once, and is erased after {{itemDays}} days. Deleting your account erases your address, alias, gear and files. Messages that you sent, and items that you handed over, stay with the other person without your alias. Reports to the moderator are kept for {{moderationDays}} days. If you were blocked or suspended, a keyed hash of your address is kept for {{moderationDays}} days, so that a new account cannot undo it.',
+      text: 'A deleted item loses its files at once, and is erased after {{itemDays}} days. Deleting your account erases your e-mail address, alias, gear and files. Messages that you sent, and items that you handed over, stay with the other person without your alias. Reports to the moderator are kept for {{moderationDays}} days. If you were blocked or suspended, a keyed hash of your e-mail address is kept for {{moderationDays}} days, so that a new account cannot undo it.',
     },
   },
   {
     title: 'Adatvédelem',
     storage: {
       title: 'Mit tárolunk?',
-      text: 'Az e-mail-címedet, a becenevedet, a nyelvedet és az időzónádat, a felvett eszközeidet és fájljaidat, valamint az üzeneteidet. Mindez a saját szerverünkön van, hirdetések és nyomkövetés nélkül. A képekből eltávolítjuk a helyadatokat. A csak beolvasásra küldött táblázatokat és fotókat nem őrizzük meg.',
+      text: 'Az e-mail-címedet, a becenevedet, a nyelvedet és az időzónádat, a felvett eszközeidet és fájljaidat, valamint az üzeneteidet. Mindez a saját szerverünkön van, hirdetések és nyomkövetés nélkül. A feltöltött képekből eltávolítjuk a helyadatokat. A csak beolvasásra küldött táblázatokat és fotókat nem őrizzük meg.',
     },
     reports: {
       title: 'Mi látszik a bejelentésből?',
-      text: 'Az eszközeidet csak te látod, amíg be nem jelented az elvesztésüket vagy az ellopásukat. Ha ezután egy belépett felhasználó ellenőrzi a sorozatszámot vagy egy hasonlót, látja a sorozatszámot, a kategóriát, a gyártót és a modellt, valamint a bejelentés típusát, dátumát és nyilvános megjegyzését. A címedet, a helyszínt és a rendőrségi ügyszámot soha.',
+      text: 'Az eszközeidet csak te látod, amíg be nem jelented az elvesztésüket vagy az ellopásukat. Ha ezután egy belépett felhasználó ellenőrzi a sorozatszámot vagy egy hasonlót, látja a sorozatszámot, a kategóriát, a gyártót és a modellt, valamint a bejelentés típusát, dátumát és nyilvános megjegyzését. Az e-mail-címedet, a helyszínt és a rendőrségi ügyszámot soha.',
     },
     checks: {
       title: 'Ha sorozatszámot ellenőrzöl',
-      text: 'A bejelentett eszköz tulajdonosa látja, hányszor és mikor ellenőrizték utoljára, de azt soha, hogy ki. Az ellenőrzéseidet az óránkénti korlát miatt megszámoljuk, de nem jegyezzük fel, melyik sorozatszámra kerestél.',
+      text: 'A bejelentett eszköz tulajdonosa látja, hányszor ellenőrizték, és mikor utoljára, de azt soha, hogy ki. Az ellenőrzéseidet az óránkénti korlát miatt megszámoljuk, de nem jegyezzük fel, melyik sorozatszámra kerestél.',
     },
     messages: {
       title: 'Üzenetek',
@@ -52,7 +52,7 @@ export const privacy = defineTable(
     },
     deletion: {
       title: 'Törlés',
-      text: 'A törölt eszköz fájljait azonnal, az adatait {{itemDays}} nap múlva töröljük. A fiókoddal együtt töröljük a címedet, a becenevedet, az eszközeidet és a fájljaidat. Az elküldött üzeneteid és az átadott eszközeid a beceneved nélkül megmaradnak a másik félnél. A panaszokat {{moderationDays}} napig őrizzük. Ha letiltottak vagy felfüggesztettünk, a címed kulcsolt lenyomatát {{moderationDays}} napig megtartjuk, hogy ezt új fiókkal se lehessen megkerülni.',
+      text: 'A törölt eszköz fájljait azonnal, az adatait {{itemDays}} nap múlva töröljük. A fiókoddal együtt töröljük az e-mail-címedet, a becenevedet, az eszközeidet és a fájljaidat. Az elküldött üzeneteid és az átadott eszközeid a beceneved nélkül megmaradnak a másik félnél. A panaszokat {{moderationDays}} napig őrizzük. Ha letiltottak vagy felfüggesztettünk, az e-mail-címed kulcsolt lenyomatát {{moderationDays}} napig megtartjuk, hogy ezt új fiókkal se lehessen megkerülni.',
     },
   },
 );

@@ -16,6 +16,9 @@ export const flag = defineTable(
       'How to recognise it, in at most {{max}} characters. Leave out your contact details.',
     excluded: 'These are already reported, and are left out:',
     cancelsTransfer: 'Reporting cancels the pending transfer of:',
+    items: 'Items to report',
+    includesLent:
+      'These are lent out. If they are not missing, switch them off below:',
     publish_one: 'Publish report',
     publish_other: 'Report {{count}} items',
     published_one:
@@ -39,7 +42,7 @@ export const flag = defineTable(
   },
   {
     title: 'Bejelentés',
-    report: 'Elveszett vagy ellopták',
+    report: 'Eltűnés bejelentése',
     edit: 'Bejelentés módosítása',
     type: 'Mi történt?',
     explanation:
@@ -52,6 +55,9 @@ export const flag = defineTable(
       'Miről lehet felismerni? Legfeljebb {{max}} karakter. Elérhetőséget ne írj bele.',
     excluded: 'Ezeket már bejelentetted, ezért kimaradnak:',
     cancelsTransfer: 'A bejelentés visszavonja ezek átadását:',
+    items: 'Bejelentendő eszközök',
+    includesLent:
+      'Ezeket kölcsönadtad. Ha nem tűntek el, lent kapcsold ki őket:',
     publish_one: 'Bejelentés közzététele',
     publish_other: '{{count}} eszköz bejelentése',
     published_one: 'Bejelentetted az eszközt. Az ellenőrzés mostantól jelzi.',
@@ -86,6 +92,7 @@ export const check = defineTable(
     submit: 'Check serial',
     buyingUsed: 'Buying second-hand',
     resultTitle: 'Check result',
+    checkedAt: 'Checked on {{time}}',
     checkAnother: 'Check another serial',
     verdicts: {
       flagged: {
@@ -107,7 +114,9 @@ export const check = defineTable(
     reportedSerial: 'Reported serial',
     noModel: 'No model given',
     otherManufacturer:
-      'Reported as made by {{manufacturer}}: compare it with the gear.',
+      'Reported as a {{manufacturer}}: compare it with the gear.',
+    otherManufacturer_vowel:
+      'Reported as an {{manufacturer}}: compare it with the gear.',
     messageOwner: 'Message owner',
     aliasOnly: 'The owner sees only your alias.',
     openOwnItem: 'Open your item',
@@ -119,10 +128,11 @@ export const check = defineTable(
     submit: 'Ellenőrzöm',
     buyingUsed: 'Ha használtan vásárolsz',
     resultTitle: 'Eredmény',
+    checkedAt: 'Az ellenőrzés ideje: {{time}}',
     checkAnother: 'Új ellenőrzés',
     verdicts: {
       flagged: {
-        title: 'Bejelentve',
+        title: 'Bejelentés van róla',
         message:
           'A bejelentés a tulajdonos állítása. A Kitwarden nem vizsgálta.',
       },
@@ -132,15 +142,17 @@ export const check = defineTable(
           'Csak összetéveszthető karakterekben, kezdő nullákban vagy előtagban tér el. Vesd össze az eszközzel. A bejelentés a tulajdonos állítása.',
       },
       notFlagged: {
-        title: 'Nincs bejelentve',
+        title: 'Nincs róla bejelentés',
         message:
-          'Ezt a sorozatszámot nem jelentették be. Ez nem bizonyítja, hogy kié az eszköz.',
+          'Ezt a sorozatszámot senki sem jelentette be elveszettként vagy lopottként. Ez nem bizonyítja, hogy kié az eszköz.',
       },
     },
     similarReport: 'Hasonló bejelentés',
     reportedSerial: 'Bejelentett sorozatszám',
     noModel: 'A modell nincs megadva',
     otherManufacturer:
+      'A bejelentésben más gyártó szerepel: {{manufacturer}}. Vesd össze az eszközzel.',
+    otherManufacturer_vowel:
       'A bejelentésben más gyártó szerepel: {{manufacturer}}. Vesd össze az eszközzel.',
     messageOwner: 'Írok a tulajdonosnak',
     aliasOnly: 'A tulajdonos csak a becenevedet látja.',

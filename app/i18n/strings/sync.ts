@@ -15,6 +15,8 @@ export const sync = defineTable(
     discardTitle: 'Discard this change?',
     discardMessage:
       'It exists only on this device, and will be lost with any file that it holds.',
+    discardItemMessage:
+      'The item exists only on this device, and will be lost with everything that was added to it.',
     removedItem: 'An item that you no longer have',
     changes: {
       createItem: 'New item',
@@ -23,6 +25,7 @@ export const sync = defineTable(
       addPhoto: 'New photo',
       setCoverPhoto: 'New cover photo',
       addDocument: 'New document',
+      editDocument: 'Document edited',
       deleteFile: 'File deleted',
       createLoan: 'New loan',
       editLoan: 'Loan edited',
@@ -47,14 +50,17 @@ export const sync = defineTable(
     discardTitle: 'Elveted ezt a módosítást?',
     discardMessage:
       'Csak ezen a készüléken van meg, és a hozzá tartozó fájllal együtt elvész.',
+    discardItemMessage:
+      'Az eszköz csak ezen a készüléken van meg, és minden hozzáadott adatával együtt elvész.',
     removedItem: 'Egy eszköz, amely már nincs meg',
     changes: {
       createItem: 'Új eszköz',
       editItem: 'Eszköz módosítása',
       deleteItem: 'Eszköz törlése',
       addPhoto: 'Új fotó',
-      setCoverPhoto: 'Új borítókép',
+      setCoverPhoto: 'Új borító',
       addDocument: 'Új dokumentum',
+      editDocument: 'Dokumentum módosítása',
       deleteFile: 'Fájl törlése',
       createLoan: 'Új kölcsönadás',
       editLoan: 'Kölcsönadás módosítása',

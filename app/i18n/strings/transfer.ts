@@ -40,7 +40,7 @@ export const transfer = defineTable(
     serviceCount_one: '{{count}} service entry',
     serviceCount_other: '{{count}} service entries',
     serialReported:
-      'Someone has reported this serial, or a similar one, lost or stolen. Compare the report with the gear before you accept.',
+      'Someone has reported this serial, or a similar one, lost or stolen. A report is its owner’s claim: compare it with the gear before you accept.',
     serialsNotChecked:
       'The serials were not checked against reports. Check them before you pay.',
     serialsNotReported:
@@ -94,7 +94,7 @@ export const transfer = defineTable(
     serviceCount_one: '{{count}} szervizbejegyzés',
     serviceCount_other: '{{count}} szervizbejegyzés',
     serialReported:
-      'Ezt vagy egy hasonló sorozatszámot valaki elveszettként vagy lopottként jelentett be. Elfogadás előtt vesd össze a bejelentést az eszközzel.',
+      'Ezt vagy egy hasonló sorozatszámot valaki elveszettként vagy lopottként jelentett be. A bejelentés a bejelentő állítása: elfogadás előtt vesd össze az eszközzel.',
     serialsNotChecked:
       'A sorozatszámokat nem sikerült ellenőrizni. Fizetés előtt ellenőrizd őket.',
     serialsNotReported:

@@ -1,7 +1,7 @@
-import type {
-  ColumnTarget,
-  ImportColumn,
-  ImportOptions,
+import {
+  REPEATABLE_TARGETS,
+  type ImportColumn,
+  type ImportOptions,
 } from '@kitwarden/contract/imports';
 import { minBy, range } from 'es-toolkit';
 import type { Table } from '../sheets/read-table';
@@ -9,12 +9,6 @@ import { listDateReadings } from '../values/dates';
 import { GENERAL_WARRANTY_HEADERS } from './known-headers';
 import { type HeaderMatch, isAnyHeader, matchHeader } from './match-header';
 
-const REPEATABLE_TARGETS: ColumnTarget[] = [
-  'serials',
-  'kit',
-  'notes',
-  'ignored',
-];
 const CHOSEN_RANK = -1;
 const LAST_RANK = Number.MAX_SAFE_INTEGER;
 

@@ -146,6 +146,18 @@ export async function launchApp(
       );
       await context.setOffline(true);
     },
+    /** The next matching request reaches the server, but its response never arrives. */
+    async loseNextResponse(method, urlPattern) {
+      let isLost = false;
+      await page.route(urlPattern, async route => {
+        if (isLost || route.request().method() !== method) {
+          return route.fallback();
+        }
+        isLost = true;
+        await route.fetch();
+        return route.abort();
+      });
+    },
     goOnline: () => context.setOffline(false),
     restartApp: () => page.reload(),
   };

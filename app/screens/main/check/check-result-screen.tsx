@@ -1,13 +1,17 @@
 import type { PublicFlag } from '@kitwarden/contract/flags';
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PublicFlagActions } from '../../../components/check/public-flag-actions';
 import { PublicFlagBlock } from '../../../components/check/public-flag-block';
 import { VerdictCard } from '../../../components/check/verdict-card';
+import { AppText } from '../../../components/common/app-text';
 import { PillButton } from '../../../components/common/pill-button';
 import { Screen } from '../../../components/common/screen';
 import { ScrollColumn } from '../../../components/common/scroll-column';
 import { StackHeader } from '../../../components/common/stack-header';
+import { joinDetails } from '../../../gear/item-text';
+import { useFormatters } from '../../../hooks/use-formatters';
 import type { ScreenProps } from '../../../types/navigation';
 
 export function CheckResultScreen({
@@ -15,7 +19,9 @@ export function CheckResultScreen({
   route,
 }: ScreenProps<'CheckResult'>): ReactElement {
   const { t } = useTranslation();
-  const { serial, result } = route.params;
+  const { formatDateTime } = useFormatters();
+  const { serial, result, checkedAt } = route.params;
+  const flagTypes = uniq(result.matches.map(flag => flag.type));
 
   function renderFlag(flag: PublicFlag): ReactElement {
     return (
@@ -32,7 +38,18 @@ export function CheckResultScreen({
   return (
     <Screen header={<StackHeader title={t('check.resultTitle')} />}>
       <ScrollColumn>
-        {result.flagged && <VerdictCard verdict="flagged" serial={serial} />}
+        <AppText variant="caption" color="secondaryText" centered>
+          {t('check.checkedAt', { time: formatDateTime(checkedAt) })}
+        </AppText>
+        {result.flagged && (
+          <VerdictCard
+            verdict="flagged"
+            serial={serial}
+            subtitle={joinDetails(
+              ...flagTypes.map(type => t(`flag.reportedAs.${type}`)),
+            )}
+          />
+        )}
         {result.matches.map(renderFlag)}
         {result.similar.length > 0 && <VerdictCard verdict="similar" />}
         {result.similar.map(renderFlag)}
@@ -42,7 +59,9 @@ export function CheckResultScreen({
         <PillButton
           label={t('check.checkAnother')}
           variant="outlined"
-          onPress={navigation.goBack}
+          onPress={() =>
+            navigation.reset({ routes: [{ name: 'SerialCheck' }] })
+          }
         />
       </ScrollColumn>
     </Screen>

@@ -42,7 +42,11 @@ export function SerialCheckScreen({
       const result = await checkSerial(api, serial, manufacturer);
       Keyboard.dismiss();
       setPhotoNote(null);
-      navigation.navigate('CheckResult', { serial, result });
+      navigation.navigate('CheckResult', {
+        serial,
+        result,
+        checkedAt: new Date().toISOString(),
+      });
     },
   );
 

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@kitwarden/contract/changed-fields';
 import { getEditError } from '@kitwarden/contract/status';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +7,12 @@ import { RoundButton } from '../../../components/common/round-button';
 import { Screen } from '../../../components/common/screen';
 import { StackHeader } from '../../../components/common/stack-header';
 import { FileViewer } from '../../../components/files/file-viewer';
+import { DocumentSheet } from '../../../components/item-detail/document-sheet';
 import { confirmAction } from '../../../components/sheets/confirm-sheet';
+import { showMenu } from '../../../components/sheets/menu-sheet';
 import { useShareStoredFile } from '../../../hooks/use-share-stored-file';
 import { useAccount, useItem } from '../../../store/account-context';
+import { openSheet } from '../../../store/sheet-store';
 import type { ScreenProps } from '../../../types/navigation';
 import { MissingItemScreen } from './missing-item-screen';
 
@@ -40,16 +44,48 @@ export function DocumentScreen({
     }
   }
 
-  const deleteButton = getEditError(item) === null && (
+  const editSheet = (
+    <DocumentSheet
+      initialFields={file}
+      onSave={fields =>
+        saveChanges([
+          {
+            kind: 'editDocument',
+            itemId,
+            fileKey,
+            fields: pickChangedFields(file, fields),
+          },
+        ])
+      }
+    />
+  );
+
+  function showDocumentMenu(): Promise<unknown> {
+    return showMenu<unknown>(title, [
+      {
+        icon: 'pen',
+        label: t('documents.edit'),
+        onSelect: () => openSheet(editSheet),
+      },
+      {
+        icon: 'trash',
+        label: t('documents.delete'),
+        isDestructive: true,
+        onSelect: deleteDocument,
+      },
+    ]);
+  }
+
+  const menuButton = getEditError(item) === null && (
     <RoundButton
-      icon="trash"
-      label={t('documents.delete')}
-      onPress={deleteDocument}
+      icon="ellipsis-vertical"
+      label={t('common.options')}
+      onPress={showDocumentMenu}
     />
   );
   return (
     <Screen
-      header={<StackHeader title={title} trailing={deleteButton} />}
+      header={<StackHeader title={title} trailing={menuButton} />}
       footer={
         <PillButton
           icon="upload"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/screen';
 import { ScrollColumn } from '../../../components/common/scroll-column';
@@ -15,8 +15,20 @@ export function TransferScreen({
 }: ScreenProps<'Transfer'>): ReactElement {
   const { t } = useTranslation();
   const item = useItem(route.params.itemId);
+  // Held here, so that the choice survives a declined, cancelled or expired code.
+  const [keepPrivate, setKeepPrivate] = useState(
+    item?.transfer?.keepPrivate ?? false,
+  );
+  // An item with an open transfer cannot be deleted, so it can only leave by being accepted.
+  const [wasOffered, setWasOffered] = useState(false);
+  if (item && wasOffered !== (item.transfer !== null)) {
+    setWasOffered(item.transfer !== null);
+  }
+
   if (!item) {
-    return <MissingItemScreen />;
+    return (
+      <MissingItemScreen reason={wasOffered ? 'transferred' : 'unknown'} />
+    );
   }
   return (
     <Screen header={<StackHeader title={t('transfer.title')} />}>
@@ -25,7 +37,11 @@ export function TransferScreen({
         {item.transfer ? (
           <TransferCode itemId={item.id} transfer={item.transfer} />
         ) : (
-          <TransferOffer item={item} />
+          <TransferOffer
+            item={item}
+            keepPrivate={keepPrivate}
+            onKeepPrivateChange={setKeepPrivate}
+          />
         )}
       </ScrollColumn>
     </Screen>

@@ -23,7 +23,7 @@ export function DeletedItemsScreen(): ReactElement {
   const query = useDeletedItemsQuery();
 
   async function restoreItem(id: string): Promise<void> {
-    await syncEngine.runOnline([id], () =>
+    await syncEngine.runOnline(() =>
       api.callRoute(itemRoutes.restoreItem, { params: { id } }),
     );
     showToast(t('settings.deleted.restored'));

@@ -15,7 +15,7 @@ export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation();
   const { outboxStore, syncEngine } = useAccount();
   const entries = useStore(outboxStore, outbox => outbox.entries);
-  const syncError = useSyncStatus(status => status.error);
+  const syncError = useSyncStatus(status => status.sendError);
   return (
     <Screen
       header={<StackHeader title={t('sync.title')} />}

@@ -14,7 +14,7 @@ const SPREADSHEET =
   'Name;Serial;Brand;Price;Purchase date\nFlash;FL-2201;Godox;1.299;03/04/2024\nLight meter;;Sekonic;2.150;05/06/2024\n';
 
 /** Gives an owner the sample gear, a conversation about it, and an incoming transfer. */
-export async function seedTour(server, ownerEmail = generateEmail()) {
+export async function seedScenarioData(server, ownerEmail = generateEmail()) {
   const [ownerSample, buyerSample] = SAMPLE_ACCOUNTS;
   const owner = await signIn(server, ownerEmail);
   const buyer = await createUser(server, buyerSample.alias);
@@ -39,59 +39,59 @@ export async function seedTour(server, ownerEmail = generateEmail()) {
   return { owner, buyer, transferCode: code, mailbox: server.mailbox };
 }
 
-/** Adds steps that open a screen or sheet, call `inspect` with its name, and leave it again. */
-export function createTourGuide(app, inspect) {
-  async function visit(locator, name, exitKey) {
+/** Adds steps that open a screen or sheet, call `inspectScreen` with its name, and leave it again. */
+export function createScreenVisitor(app, inspectScreen) {
+  async function visitAndExit(locator, name, exitKey) {
     await locator.click();
-    await inspect(name);
+    await inspectScreen(name);
     await app.tapButton(app.t(exitKey));
   }
   return {
     ...app,
-    inspect,
-    visitSheet: (locator, name) => visit(locator, name, 'common.close'),
-    visitScreen: (locator, name) => visit(locator, name, 'common.back'),
+    inspectScreen,
+    visitSheet: (locator, name) => visitAndExit(locator, name, 'common.close'),
+    visitScreen: (locator, name) => visitAndExit(locator, name, 'common.back'),
   };
 }
 
-async function tourFirstRun({ t, ...app }, { mailbox }) {
-  await app.inspect('sign-in');
+async function visitFirstRun({ t, ...app }, { mailbox }) {
+  await app.inspectScreen('sign-in');
   await app.visitScreen(app.getButton(t('privacy.title')), 'privacy');
   await app.fillFields({ [t('auth.email')]: 'newcomer@example.com' });
   await app.tapButton(t('auth.signInWithEmail'));
   await app.getField(t('auth.code')).waitFor();
-  await app.inspect('sign-in-code');
+  await app.inspectScreen('sign-in-code');
   await app.tapButton(t('auth.changeEmail'));
   await app.signIn(mailbox, generateEmail());
   await app.fillFields({ [t('auth.alias')]: 'Blue Hour' });
-  await app.inspect('alias');
+  await app.inspectScreen('alias');
   await app.tapButton(t('common.continue'));
   await app.getHeading(t('gear.emptyTitle')).waitFor();
-  await app.inspect('gear-empty');
+  await app.inspectScreen('gear-empty');
   await app.openTab(t('tabs.inbox'));
-  await app.inspect('inbox-empty');
+  await app.inspectScreen('inbox-empty');
   await app.openTab(t('tabs.gear'));
   await app.tapButton(t('gear.addItem'));
   await app.tapButton(t('common.save'));
-  await app.inspect('editor-errors');
+  await app.inspectScreen('editor-errors');
   await app.tapButton(t('common.back'));
   await app.tapButton(t('gear.otherWaysToAdd'));
-  await app.inspect('add-menu');
+  await app.inspectScreen('add-menu');
   await app.tapRow(t('imports.title'));
-  await app.inspect('import');
+  await app.inspectScreen('import');
   await app.pickFiles(t('imports.chooseFile'), {
     name: 'gear.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(SPREADSHEET),
   });
   await app.getBlock(t('imports.columns')).waitFor();
-  await app.inspect('import-preview');
+  await app.inspectScreen('import-preview');
 }
 
-async function tourGearList({ t, ...app }, { mailbox, owner }) {
+async function visitGearList({ t, ...app }, { mailbox, owner }) {
   await app.signIn(mailbox, owner.email);
   await app.getRow('Main body').waitFor();
-  await app.inspect('gear-list');
+  await app.inspectScreen('gear-list');
   await app.visitSheet(app.getButton(t('gear.sortAndFilter')), 'filter');
   await app.visitScreen(
     app.getRow(t('common.itemCount', { count: 7 })),
@@ -104,14 +104,14 @@ async function tourGearList({ t, ...app }, { mailbox, owner }) {
   await app.visitSheet(app.getRow(t('kits.actions')), 'kit-menu');
   await app.tapButton(t('gear.select'));
   await app.page.getByRole('checkbox').first().click();
-  await app.inspect('selection');
+  await app.inspectScreen('selection');
 }
 
-async function tourItem({ t, ...app }, { mailbox, owner }) {
+async function visitItem({ t, ...app }, { mailbox, owner }) {
   await app.signIn(mailbox, owner.email);
   await app.visitScreen(app.getRow('Mavic 3 Pro'), 'item-stolen');
   await app.tapRow('Main body');
-  await app.inspect('item');
+  await app.inspectScreen('item');
   await app.visitScreen(
     app.getButton(t('files.photoNumber', { number: 1 })),
     'photo',
@@ -126,26 +126,27 @@ async function tourItem({ t, ...app }, { mailbox, owner }) {
     buffer: createPdf(),
   });
   await app.visitSheet(app.getField(t('fields.title')), 'new-document');
+  await app.tapButton(t('common.discard'));
   await app.visitSheet(app.getRow('Sensor cleaning'), 'service');
   await app.visitSheet(app.getRow(t('kits.title')), 'kits');
   await app.visitSheet(app.getRow(t('exporting.proofPack')), 'proof-pack');
   await app.tapButton(t('common.edit'));
-  await app.inspect('editor');
+  await app.inspectScreen('editor');
   await app.visitSheet(app.getRow(t('fields.category')), 'picker');
   await app.visitSheet(app.getButton(t('scanner.scanBarcode')), 'scanner');
   await app.visitSheet(app.getRow(t('fields.purchaseDate')), 'calendar');
   await app.tapButton(t('common.back'));
   await app.tapButton(t('transfer.title'));
-  await app.inspect('transfer');
+  await app.inspectScreen('transfer');
   await app.tapButton(t('transfer.createCode'));
   await app.getButton(t('transfer.copyCode')).waitFor();
-  await app.inspect('transfer-code');
+  await app.inspectScreen('transfer-code');
 }
 
-async function tourCheck({ t, ...app }, { mailbox, buyer }) {
+async function visitCheck({ t, ...app }, { mailbox, buyer }) {
   await app.signIn(mailbox, buyer.email);
   await app.openTab(t('tabs.check'));
-  await app.inspect('check');
+  await app.inspectScreen('check');
   const serialsByName = {
     'check-flagged': STOLEN_SERIAL,
     'check-similar': STOLEN_SERIAL.replace('1', 'I'),
@@ -158,15 +159,15 @@ async function tourCheck({ t, ...app }, { mailbox, buyer }) {
   }
 }
 
-async function tourInboxAndSettings(
+async function visitInboxAndSettings(
   { t, ...app },
   { mailbox, owner, transferCode },
 ) {
   await app.signIn(mailbox, owner.email);
   await app.openTab(t('tabs.inbox'));
-  await app.inspect('inbox');
+  await app.inspectScreen('inbox');
   await app.tapRow('Night Owl');
-  await app.inspect('thread');
+  await app.inspectScreen('thread');
   await app.tapButton(t('common.options'));
   await app.visitSheet(
     app.getRow(t('moderation.thread.title')),
@@ -174,25 +175,25 @@ async function tourInboxAndSettings(
   );
   await app.tapButton(t('common.back'));
   await app.openTab(t('tabs.settings'));
-  await app.inspect('settings');
+  await app.inspectScreen('settings');
   for (const name of ['archived', 'deleted', 'blocked']) {
     await app.visitScreen(app.getRow(t(`settings.${name}.title`)), name);
   }
   await app.tapRow(t('transfer.receive'));
-  await app.inspect('transfer-accept');
+  await app.inspectScreen('transfer-accept');
   await app.fillFields({ [t('transfer.code')]: transferCode });
   await app.tapButton(t('common.continue'));
   await app.visitScreen(app.getText('Street camera'), 'transfer-summary');
 }
 
-async function tourOffline({ t, ...app }, { mailbox, owner }) {
+async function visitOffline({ t, ...app }, { mailbox, owner }) {
   await app.signIn(mailbox, owner.email);
   await app.tapRow('RF 70–200');
-  await app.inspect('item-overdue');
+  await app.inspectScreen('item-overdue');
   await app.goOffline();
   await app.tapButton(t('item.actions.returned'));
   await app.tapButton(t('common.back'));
-  await app.inspect('gear-offline');
+  await app.inspectScreen('gear-offline');
   await app.openTab(t('tabs.settings'));
   await app.visitScreen(
     app.getRow(t('sync.unsentCount', { count: 1 })),
@@ -200,14 +201,14 @@ async function tourOffline({ t, ...app }, { mailbox, owner }) {
   );
 }
 
-/** Together these show every screen. Each takes a guide on a new device, and the result of `seedTour`. */
-export const TOURS = {
-  tourFirstRun,
-  tourGearList,
-  tourCheck,
-  tourInboxAndSettings,
-  tourOffline,
-  tourItem,
+/** Together these show every screen. Each takes a visitor on a new device, and the result of `seedScenarioData`. */
+export const SCREEN_SCENARIOS = {
+  visitFirstRun,
+  visitGearList,
+  visitCheck,
+  visitInboxAndSettings,
+  visitOffline,
+  visitItem,
 };
 
 /** Resolves when nothing on the screen is loading, closing or moving. */
