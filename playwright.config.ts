@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   forbidOnly: true,
   fullyParallel: true,
-  workers: '100%',
+  // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
+  workers: 3,
   reporter: 'dot',
   timeout: 120_000,
   expect: { timeout: 20_000 },

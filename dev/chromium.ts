@@ -1,9 +1,21 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { type Browser, chromium } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium(): string {
+// The first two are pages that every new window loads, which doubles its cost.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
+function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
@@ -17,4 +29,13 @@ export function findChromium(): string {
     );
   }
   return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
+    // Playwright's handler would exit before the other dev servers stop.
+    handleSIGINT: false,
+  });
 }

@@ -1,8 +1,8 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { type Browser, chromium } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 import { PDF_PAGE_POINTS } from '../native/pdf-page';
-import { findChromium } from './chromium';
+import { launchChromium } from './chromium';
 
 const POINTS_PER_INCH = 72;
 const MARGIN = `${PDF_PAGE_POINTS.margin / POINTS_PER_INCH}in`;
@@ -36,11 +36,7 @@ export function createPdfPrinter(): PdfPrinter {
 
   async function printRequestBody(request: IncomingMessage): Promise<Buffer> {
     const html = await text(request);
-    browserPromise ??= chromium.launch({
-      executablePath: findChromium(),
-      // Playwright's handler would exit before the other dev servers stop.
-      handleSIGINT: false,
-    });
+    browserPromise ??= launchChromium();
     return printHtml(await browserPromise, html);
   }
 

@@ -24,6 +24,8 @@ import {
 
 const DANGER_TEXT_COLOR = 'rgb(171, 30, 62)';
 
+test.use({ usesMailedCode: true });
+
 test('first item', async ({ server, openApp }) => {
   const email = generateEmail();
   const app = await openApp();

@@ -1,9 +1,10 @@
 import { test as setup } from '@playwright/test';
-import { findChromium } from '../../dev/chromium';
+import { launchChromium } from '../../dev/chromium';
 import { buildPreview } from '../../dev/preview-server';
 
 setup('build the preview', async () => {
-  // Fails once here, and not in every browser test.
-  findChromium();
+  // A missing Chromium fails once here, and not in every browser test.
+  const browser = await launchChromium();
+  await browser.close();
   await buildPreview();
 });

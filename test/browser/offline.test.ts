@@ -97,6 +97,7 @@ test('offline, a message is kept and not sent later', async ({
   const { thread } = await createThread(owner, checker);
   const app = await openApp(checker);
   await openThread(app, owner.alias);
+  await app.getText('I saw it on sale').waitFor();
   await app.goOffline();
 
   await writeMessage(app, 'Any news?');

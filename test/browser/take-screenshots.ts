@@ -1,7 +1,6 @@
 import { parseArgs } from 'node:util';
-import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { findChromium } from '../../dev/chromium';
+import { launchChromium } from '../../dev/chromium';
 import { buildPreview, startPreview } from '../../dev/preview-server';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sample-accounts';
 import { startTestServer } from '../support/test-server';
@@ -88,7 +87,7 @@ async function takeScreenshots() {
     ),
   );
   await buildPreview();
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await launchChromium();
   try {
     await Promise.all(
       (positionals.length > 0 ? positionals : [...docVariants]).map(variant =>

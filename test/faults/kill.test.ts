@@ -158,7 +158,9 @@ test('a file that was stored but not committed before a kill is swept', async ({
   await queueSweep(server);
   await startProcess();
 
-  await expect.poll(() => listStoredFiles(server)).toEqual(filesBefore);
+  await expect
+    .poll(() => listStoredFiles(server))
+    .toEqual(await listReferencedFiles(server));
 });
 
 test('a notice from before a kill is mailed once by the next process', async ({

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { i18n } from '../../../app/i18n/i18n';
 import { readSignInCode } from '../../../dev/mailbox';
+import { storeSession } from './stored-session';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
@@ -20,7 +21,7 @@ const IGNORED_MESSAGES = [
 export async function launchApp(
   browser,
   previewUrl,
-  { language = 'en', ...contextOptions } = {},
+  { language = 'en', session = null, ...contextOptions } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE,
@@ -40,6 +41,9 @@ export async function launchApp(
       loggedErrors.push(message.text());
     }
   });
+  if (session) {
+    await storeSession(page, session);
+  }
   await page.goto(previewUrl);
 
   const t = i18n.getFixedT(language);

@@ -1,13 +1,26 @@
-import { findChromium } from '../../../dev/chromium';
+import { accountRoutes } from '@kitwarden/contract/routes/accounts';
+import { launchChromium } from '../../../dev/chromium';
 import { startPreview } from '../../../dev/preview-server';
+import { createSession } from '../../../server/auth/sessions';
 import { expect, test as serverTest } from '../../support/server-fixtures';
 import { launchApp } from './app-driver';
 
 export { expect };
 
+async function createDeviceSession({ context, clock }, user) {
+  return {
+    token: await createSession(context.db, user.id, clock.getNow()),
+    user: await user.callRoute(accountRoutes.getUser),
+  };
+}
+
 export const test = serverTest.extend({
-  launchOptions: [
-    ({}, provide) => provide({ executablePath: findChromium() }),
+  browser: [
+    async ({}, provide) => {
+      const browser = await launchChromium();
+      await provide(browser);
+      await browser.close();
+    },
     { scope: 'worker' },
   ],
   preview: [
@@ -22,18 +35,25 @@ export const test = serverTest.extend({
     },
     { scope: 'worker' },
   ],
+  /** Signs in through the screens with a mailed code, which takes longer than a stored session. */
+  usesMailedCode: [false, { option: true }],
   /** Opens the app on a new device, signed in as `user` if one is given. A logged error fails the test. */
-  openApp: async ({ browser, preview, server }, provide) => {
+  openApp: async ({ browser, preview, server, usesMailedCode }, provide) => {
     const apps = [];
     await provide(async (user, options) => {
       // Mails the notices of a test's setup, whose banners would cover the header.
       await server.runJobs();
-      const app = await launchApp(browser, preview.url, options);
+      const session =
+        user && !usesMailedCode && (await createDeviceSession(server, user));
+      const app = await launchApp(browser, preview.url, {
+        ...options,
+        session,
+      });
       apps.push(app);
-      if (user) {
+      if (user && usesMailedCode) {
         await app.signIn(server.mailbox, user.email);
-        await app.page.getByRole('tablist').waitFor();
       }
+      await app.page.getByRole(user ? 'tablist' : 'textbox').waitFor();
       return app;
     });
     for (const app of apps) {
