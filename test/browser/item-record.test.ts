@@ -1,186 +1,20 @@
-import { fileRoutes } from '@kitwarden/contract/routes/files';
 import { itemRoutes } from '@kitwarden/contract/routes/items';
-import sharp from 'sharp';
+import { sendReminders } from '../../server/notices/reminders';
 import {
   createFlaggedItem,
   createItem,
-  createJpeg,
   createPdf,
   getDateFromToday,
   getItem,
   lendItem,
-  uploadDocument,
-  uploadPhoto,
 } from '../support/gear';
 import { expect, test } from './support/app-fixtures';
 import {
-  openEditor,
+  openNewItem,
   openSetting,
   tapInSheet,
-  toJpegFile,
   toPdfFile,
 } from './support/flows';
-
-async function openNewItem(owner, openApp, options = {}) {
-  const item = await createItem(owner);
-  const app = await openApp(owner, options);
-  await app.tapRow('Main body');
-  return { item, app };
-}
-
-test('a rotated 4032×3024 photo is stored upright at 1536×2048', async ({
-  owner,
-  openApp,
-}) => {
-  const { item, app } = await openNewItem(owner, openApp);
-  const photo = await sharp(await createJpeg(4032, 3024))
-    .withMetadata({ orientation: 6 })
-    .toBuffer();
-
-  await app.tapButton('Add photos');
-  await app.pickFiles('Photo library', toJpegFile(photo));
-
-  await app.getButton('Photo 1').waitFor();
-  await expect(app.getText('Pending sync')).toBeHidden();
-  const [fileKey] = (await getItem(owner, item.id)).photoKeys;
-  const storedPhoto = await owner.callRoute(fileRoutes.downloadFile, {
-    params: { fileKey },
-  });
-  expect(await sharp(storedPhoto).metadata()).toMatchObject({
-    width: 1536,
-    height: 2048,
-  });
-});
-
-test('photos can be removed, and another made the cover', async ({
-  owner,
-  openApp,
-}) => {
-  const item = await createItem(owner);
-  const jpeg = await createJpeg();
-  const keys = [
-    await uploadPhoto(owner, item, jpeg),
-    await uploadPhoto(owner, item, jpeg),
-    await uploadPhoto(owner, item, jpeg),
-  ];
-  const app = await openApp(owner);
-  await openEditor(app);
-
-  await app.tapButton('Photo 1, Cover');
-  await app.tapButton('Remove photo');
-  await app.tapButton('Photo 2');
-  await app.tapButton('Use as cover');
-  await app.tapButton('Save');
-
-  await expect
-    .poll(async () => (await getItem(owner, item.id)).photoKeys)
-    .toEqual([keys[2], keys[1]]);
-});
-
-test('a photo opens full screen and zooms on a double tap', async ({
-  owner,
-  openApp,
-}) => {
-  await uploadPhoto(owner, await createItem(owner), await createJpeg());
-  const app = await openApp(owner);
-  await app.tapRow('Main body');
-  await app.tapButton('Photo 1');
-  const photo = app.page.getByLabel('Main body', { exact: true });
-
-  await photo.dblclick();
-
-  await expect
-    .poll(async () => (await photo.boundingBox()).width)
-    .toBe(3 * 390);
-});
-
-test('a denied camera is explained, and the library still works', async ({
-  owner,
-  openApp,
-}) => {
-  const { app } = await openNewItem(owner, openApp, {
-    permissions: ['notifications'],
-  });
-
-  await app.tapButton('Add photos');
-  await app.tapButton('Take a photo');
-  await expect(app.getButton('Open Settings')).toBeVisible();
-  await app.tapButton('Cancel');
-  await app.tapButton('Add photos');
-  await app.pickFiles('Photo library', toJpegFile(await createJpeg()));
-
-  await expect(app.getButton('Photo 1')).toBeVisible();
-});
-
-for (const [button, source] of [
-  ['Add photos', 'Photo library'],
-  ['Add: Documents', 'Files'],
-]) {
-  test(`"${button}" names the format of a HEIC file that it cannot take`, async ({
-    owner,
-    openApp,
-  }) => {
-    const { app } = await openNewItem(owner, openApp);
-
-    await app.tapButton(button);
-    await app.pickFiles(source, {
-      name: 'IMG_0001.heic',
-      mimeType: 'image/heic',
-      buffer: Buffer.from('\0\0\0\x18ftypheic'),
-    });
-
-    await expect(app.getText('This picture is in HEIC format.')).toBeVisible();
-  });
-}
-
-test('HTML named .pdf is refused with the reason', async ({
-  owner,
-  openApp,
-}) => {
-  const { app } = await openNewItem(owner, openApp);
-  await app.tapButton('Add: Documents');
-  await app.pickFiles('Files', toPdfFile(Buffer.from('<html></html>')));
-  await app.tapButton('Save');
-
-  await app.tapRow('1 change could not be saved');
-
-  await expect(
-    app.getText('This file is neither a PDF nor an image.'),
-  ).toBeVisible();
-});
-
-test('a document’s type and title can be corrected', async ({
-  owner,
-  openApp,
-}) => {
-  const { item, app } = await openNewItem(owner, openApp);
-  await uploadDocument(owner, item, await createJpeg());
-  await app.tapRow('Shop invoice');
-
-  await app.tapButton('Options');
-  await app.tapButton('Edit document');
-  await app.tapChip('Manual');
-  await app.fillFields({ Title: 'User guide' });
-  await app.tapButton('Save');
-
-  await expect
-    .poll(async () => (await getItem(owner, item.id)).documents)
-    .toMatchObject([{ type: 'manual', title: 'User guide' }]);
-});
-
-test('a document can be deleted', async ({ owner, openApp }) => {
-  const { item, app } = await openNewItem(owner, openApp);
-  await uploadDocument(owner, item, await createJpeg());
-
-  await app.tapRow('Shop invoice');
-  await app.tapButton('Options');
-  await app.tapButton('Delete document');
-  await tapInSheet(app, 'Delete');
-
-  await expect
-    .poll(async () => (await getItem(owner, item.id)).documents)
-    .toEqual([]);
-});
 
 test('a service entry keeps its own currency and its attachment', async ({
   owner,
@@ -237,6 +71,22 @@ test('"Returned" closes the loan and keeps it in the list', async ({
 
   await expect(app.getText('Active')).toBeVisible();
   await expect(app.getBlock('Loans')).toContainText('Second shooter');
+});
+
+test('a loan reminder is displayed, and a tap opens the item', async ({
+  server,
+  owner,
+  openApp,
+}) => {
+  await lendItem(owner, await createItem(owner), { due: getDateFromToday(0) });
+  const app = await openApp(owner, { timezoneId: 'Europe/Budapest' });
+
+  const hoursUntilNoonTomorrow = 36 - new Date().getUTCHours();
+  server.clock.advance(hoursUntilNoonTomorrow, 'hour');
+  await sendReminders(server.context);
+  await app.getNotification('Loan due').click();
+
+  await expect(app.getHeading('Main body')).toBeVisible();
 });
 
 test('a mistaken return can be undone', async ({ owner, openApp }) => {

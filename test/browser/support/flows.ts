@@ -1,4 +1,5 @@
 import { extractText, getDocumentProxy } from 'unpdf';
+import { createItem } from '../../support/gear';
 
 export async function addItem(app, valuesByLabel) {
   await app.tapButton('Add item');
@@ -54,4 +55,11 @@ export async function readPdfText({ buffer }) {
     { mergePages: true },
   );
   return text.replace(/\s+/g, ' ');
+}
+
+export async function openNewItem(owner, openApp, options = {}) {
+  const item = await createItem(owner);
+  const app = await openApp(owner, options);
+  await app.tapRow('Main body');
+  return { item, app };
 }

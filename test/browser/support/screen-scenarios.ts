@@ -1,3 +1,4 @@
+import { itemRoutes } from '@kitwarden/contract/routes/items';
 import { threadRoutes } from '@kitwarden/contract/routes/threads';
 import { transferRoutes } from '@kitwarden/contract/routes/transfers';
 import {
@@ -18,7 +19,16 @@ export async function seedScenarioData(server, ownerEmail = generateEmail()) {
   const [ownerSample, buyerSample] = SAMPLE_ACCOUNTS;
   const owner = await signIn(server, ownerEmail);
   const buyer = await createUser(server, buyerSample.alias);
-  await createItem(owner, { name: LONGEST_NAME, category: 'accessory' });
+  const { id } = await createItem(owner, {
+    name: LONGEST_NAME,
+    category: 'accessory',
+  });
+  for (const model of ['MK1', 'MK2', 'MK3', 'MK4', 'MK5']) {
+    await owner.callRoute(itemRoutes.saveItem, {
+      params: { id },
+      body: { model },
+    });
+  }
   await seedAccount(server.url, owner.token, ownerSample);
 
   const { flag } = (await syncAll(owner)).items.find(item => item.flag);
@@ -98,7 +108,14 @@ async function visitGearList({ t, ...app }, { mailbox, owner }) {
     'overview',
   );
   await app.searchGear('allvany');
-  await app.visitScreen(app.getRow(LONGEST_NAME), 'item-bare');
+  await app.tapRow(LONGEST_NAME);
+  await app.inspectScreen('item-bare');
+  await app.visitSheet(app.getButton(t('common.delete')), 'delete-item');
+  await app.visitScreen(
+    app.getRow(`${t('history.showAll')}: ${t('history.title')}`),
+    'history',
+  );
+  await app.tapButton(t('common.back'));
   await app.tapButton(t('gear.clearSearch'));
   await app.tapChip('Wedding bag');
   await app.visitSheet(app.getRow(t('kits.actions')), 'kit-menu');
@@ -179,6 +196,10 @@ async function visitInboxAndSettings(
   for (const name of ['archived', 'deleted', 'blocked']) {
     await app.visitScreen(app.getRow(t(`settings.${name}.title`)), name);
   }
+  await app.visitSheet(
+    app.getRow(t('settings.deleteAccount')),
+    'delete-account',
+  );
   await app.tapRow(t('transfer.receive'));
   await app.inspectScreen('transfer-accept');
   await app.fillFields({ [t('transfer.code')]: transferCode });

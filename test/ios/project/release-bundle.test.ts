@@ -83,7 +83,11 @@ test('imports only native libraries that are linked', () => {
   );
 });
 
-test('compiles to Hermes bytecode', () => {
+// On Linux, hermesc is published for x64 only.
+const testWithHermes =
+  process.platform === 'linux' && process.arch !== 'x64' ? test.skip : test;
+
+testWithHermes('compiles to Hermes bytecode', () => {
   const bytecodePath = path.join(outputDirectory, 'main.hbc');
 
   execFileSync(HERMES_COMPILER, [
