@@ -59,5 +59,5 @@ export function MessageList({ thread }: { thread: Thread }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { ...CENTERED_COLUMN, paddingHorizontal: GAP },
+  content: { ...CENTERED_COLUMN, padding: GAP },
 });

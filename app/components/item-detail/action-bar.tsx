@@ -8,7 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { AsyncHandler } from '../../hooks/use-async-handler';
 import { openSheet } from '../../store/sheet-store';
 import { MIN_TARGET_SIZE, RADIUS } from '../../theme/metrics';
@@ -19,6 +19,9 @@ import { useItemActions } from '../actions/use-item-actions';
 import { AppText } from '../common/app-text';
 import { Icon, type IconName } from '../common/icon';
 import { Touchable } from '../common/touchable';
+
+/** Below this, five labels in one row would touch. */
+const SINGLE_ROW_MIN_WIDTH = 360;
 
 interface ActionButtonProps {
   icon: IconName;
@@ -34,8 +37,16 @@ function ActionButton({
   onPress,
 }: ActionButtonProps): ReactElement {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
   return (
-    <Touchable disabled={disabled} onPress={onPress} style={styles.action}>
+    <Touchable
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.action,
+        width / fontScale < SINGLE_ROW_MIN_WIDTH && styles.thirdWidth,
+      ]}
+    >
       <View
         style={[
           styles.disc,
@@ -131,6 +142,7 @@ const styles = StyleSheet.create({
     rowGap: 8,
   },
   action: { alignItems: 'center', gap: 4 },
+  thirdWidth: { minWidth: '33%' },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -44,10 +44,7 @@ export function HistoryRow({ event }: { event: HistoryEvent }): ReactElement {
   return (
     <AccentRow
       {...APPEARANCES[kind]}
-      label={joinDetails(
-        formatDateTime(at),
-        actorAlias ?? t('common.deletedUser'),
-      )}
+      label={joinDetails(formatDateTime(at), actorAlias)}
       value={
         details?.flagType
           ? t(`flag.reportedAs.${details.flagType}`)
