@@ -1,5 +1,6 @@
 import { MODERATION_RETENTION_DAYS } from '@kitwarden/contract/limits';
-import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 import { revokeSessions } from '../auth/sessions';
 import { sessions, signInCodes } from '../auth/tables';
 import type { UserContext } from '../context';
@@ -14,16 +15,35 @@ import { recordGearChange } from '../sync/record-change';
 import { hasParticipant, publishThreadChanges } from '../threads/participants';
 import { blocks, threads } from '../threads/tables';
 import { addTime } from '../time';
+import { transfers } from '../transfers/tables';
 import { type UserRow, users } from './tables';
+
+const TWO_USER_TABLES = [
+  [threads, threads.ownerId, threads.checkerId],
+  [transfers, transfers.fromId, transfers.toId],
+  [reports, reports.reporterId, reports.accusedId],
+] as const;
 
 /** Foreign keys erase or anonymise whatever is not handled here. */
 export async function deleteAccount(context: UserContext): Promise<void> {
-  const laterOwners = await findLaterOwners(context.db, context.user.id);
-  await runIdempotently(
-    context,
-    eraseUser,
-    laterOwners.map(owner => owner.id),
-  );
+  const relatedUserIds = await findRelatedUserIds(context.db, context.user.id);
+  await runIdempotently(context, eraseUser, relatedUserIds);
+}
+
+/** The users who share a row with `userId`. The deletion changes those rows, so it locks them too. */
+async function findRelatedUserIds(
+  db: Queryable,
+  userId: string,
+): Promise<string[]> {
+  const userIds = (await findLaterOwners(db, userId)).map(owner => owner.id);
+  for (const [table, firstId, secondId] of TWO_USER_TABLES) {
+    const rows = await db
+      .selectDistinct({ firstId, secondId })
+      .from(table)
+      .where(or(eq(firstId, userId), eq(secondId, userId)));
+    userIds.push(...compact(rows.flatMap(row => [row.firstId, row.secondId])));
+  }
+  return userIds;
 }
 
 async function eraseUser(tx: Transaction, user: UserRow): Promise<void> {
@@ -47,7 +67,7 @@ async function eraseUser(tx: Transaction, user: UserRow): Promise<void> {
     .delete(rateLimits)
     .where(inArray(rateLimits.subject, [user.id, user.emailHash]));
   await db.delete(users).where(eq(users.id, user.id));
-  // Last, so that it sees a counterpart who was being deleted at the same time.
+  // Nobody can read a thread whose participants are both deleted.
   await db
     .delete(threads)
     .where(and(isNull(threads.ownerId), isNull(threads.checkerId)));

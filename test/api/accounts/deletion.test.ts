@@ -20,6 +20,7 @@ import {
   uploadDocument,
 } from '../../support/gear';
 import { createSampleRecords } from '../../support/sample-requests';
+import { seedUser } from '../../support/seed-user';
 import { expect, test } from '../../support/server-fixtures';
 import { findRowsContaining, listStoredFiles } from '../../support/stored-data';
 import { createUser, signIn } from '../../support/test-client';
@@ -163,14 +164,15 @@ test("a deleted checker's thread is read-only and loses the alias", async ({
 
 test('a thread is erased when both sides delete their accounts at once', async ({
   server,
-  owner,
-  checker,
 }) => {
-  const { thread } = await createThread(owner, checker);
+  for (let round = 0; round < 10; round++) {
+    const [owner, checker] = [await seedUser(server), await seedUser(server)];
+    const { thread } = await createThread(owner, checker);
 
-  await Promise.all([deleteAccount(owner), deleteAccount(checker)]);
+    await Promise.all([deleteAccount(owner), deleteAccount(checker)]);
 
-  expect(await findRowsContaining(server, [thread.id])).toEqual([]);
+    expect(await findRowsContaining(server, [thread.id])).toEqual([]);
+  }
 });
 
 test('an item that was handed over stays whole', async ({
