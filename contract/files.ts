@@ -44,3 +44,8 @@ export const JPEG_MIME = 'image/jpeg';
 export function getFileExtension(mime: string): 'pdf' | 'jpg' {
   return mime === PDF_MIME ? 'pdf' : 'jpg';
 }
+
+/** HEIC or HEIF, which the server cannot decode. */
+export function isHeicMime(mime: string): boolean {
+  return mime.startsWith('image/hei');
+}

@@ -33,7 +33,7 @@ export interface SampleAccount {
 
 export const STOLEN_SERIAL = '1581F67QC234';
 
-function getDateFromToday(dayCount: number): CalendarDate {
+export function getDateFromToday(dayCount: number): CalendarDate {
   return addToDate(getLocalDate(new Date()), dayCount, 'day');
 }
 

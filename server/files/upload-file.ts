@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  isHeicMime,
   JPEG_MIME,
   PDF_MIME,
   type UploadFields,
@@ -84,7 +85,7 @@ async function storeContent(
     await fileStore.storeIncomingFile(storageKey, upload.path);
     return { mime, sizeBytes: upload.sizeBytes };
   }
-  if (mime.startsWith('image/hei')) {
+  if (isHeicMime(mime)) {
     throw new ApiError('unsupportedHeic', { field: 'file' });
   }
   if (!IMAGE_MIMES.includes(mime)) {

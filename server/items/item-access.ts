@@ -3,7 +3,7 @@ import {
   getEditError,
   type ItemStatus,
 } from '@kitwarden/contract/status';
-import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/connection';
 import { flags, incidents } from '../flags/tables';
@@ -38,10 +38,7 @@ export async function findOwnedItems(
       transfers,
       and(eq(transfers.itemId, items.id), eq(transfers.state, 'open')),
     )
-    .leftJoin(
-      loans,
-      and(eq(loans.itemId, items.id), sql`${loans.returnedAt} is null`),
-    )
+    .leftJoin(loans, and(eq(loans.itemId, items.id), isNull(loans.returnedAt)))
     .where(and(isOwnedBy(ownerId), isAnyOf(items.id, itemIds)));
   return rows.map(({ item, activeFlagType, openTransferId, openLoanId }) => ({
     ...item,

@@ -1,5 +1,4 @@
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
-import { addToDate, getLocalDate } from '@kitwarden/contract/dates';
 import { fileRoutes } from '@kitwarden/contract/routes/files';
 import { flagRoutes } from '@kitwarden/contract/routes/flags';
 import { itemRoutes } from '@kitwarden/contract/routes/items';
@@ -10,9 +9,7 @@ export function generateSerial() {
   return `T${randomInt(1e11, 1e12)}`;
 }
 
-export function getDateFromToday(dayCount) {
-  return addToDate(getLocalDate(new Date()), dayCount, 'day');
-}
+export { getDateFromToday } from '../../dev/samples/sample-accounts';
 
 export function createItem(user, fields = {}) {
   return user.callRoute(itemRoutes.saveItem, {

@@ -1,3 +1,4 @@
+import { isHeicMime } from '@kitwarden/contract/files';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from '@kitwarden/contract/limits';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +33,7 @@ export function useAttachmentPicker(): AttachmentPicker {
     if (sizeBytes === 0) {
       return t('errors.emptyFile');
     }
-    return mime.startsWith('image/hei') ? t('errors.unsupportedHeic') : null;
+    return isHeicMime(mime) ? t('errors.unsupportedHeic') : null;
   }
 
   function toAttachment(picked: PickedFile): Attachment | null {
