@@ -6,8 +6,8 @@ export default defineConfig({
   // Each worker runs servers of its own, and PostgreSQL allows 100 connections by default.
   workers: 3,
   reporter: 'dot',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 180_000,
+  expect: { timeout: 60_000 },
   projects: [
     { name: 'api', testDir: 'test/api' },
     { name: 'faults', testDir: 'test/faults' },

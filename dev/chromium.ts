@@ -2,25 +2,20 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { type Browser, chromium } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-// The first two are pages that every new window loads, which doubles its cost.
-const DISABLED_FEATURES = [
-  'WebUIOmniboxPopup',
-  'WebUIOmniboxAimPopup',
-  'SpareRendererForSitePerProcess',
-  'MediaRouter',
-  'OptimizationHints',
-  'PaintHolding',
-  'Translate',
+// In order of preference. The headless shell has no browser UI to start for each page.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
 ];
 
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidates = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap(directory =>
-        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    : EXECUTABLE_NAMES.flatMap(name =>
+        PATH.split(path.delimiter).map(directory => path.join(directory, name)),
       );
   const executablePath = candidates.find(candidate => existsSync(candidate));
   if (!executablePath) {
@@ -34,7 +29,8 @@ function findChromium(): string {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: [`--disable-features=${DISABLED_FEATURES.join(',')}`],
+    // Without a UTF-8 locale, Chromium drops a download's non-ASCII file name.
+    env: { ...process.env, LC_ALL: 'C.UTF-8' },
     // Playwright's handler would exit before the other dev servers stop.
     handleSIGINT: false,
   });

@@ -1,3 +1,4 @@
+import { PDF_MIME } from '@kitwarden/contract/files';
 import {
   type CSSProperties,
   type ReactElement,
@@ -37,13 +38,15 @@ export function PdfViewer({
     };
   }, [uri]);
 
+  // Not an iframe, which downloads the file in a browser that has no PDF viewer.
   return (
-    <iframe
-      src={`${uri}#toolbar=0&view=FitH`}
+    <object
+      type={PDF_MIME}
+      data={`${uri}#toolbar=0&view=FitH`}
       title={accessibilityLabel}
-      style={frameStyle}
+      style={viewerStyle}
     />
   );
 }
 
-const frameStyle: CSSProperties = { flex: 1, width: '100%', border: 0 };
+const viewerStyle: CSSProperties = { flex: 1, width: '100%' };

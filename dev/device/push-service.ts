@@ -8,16 +8,19 @@ import { clearBanners, showBanner } from './banner';
 
 // A banner in the page needs no prompt. Blocking the site's notifications
 // simulates a user who denied the permission.
-function hasPermission(): boolean {
-  return Notification.permission !== 'denied';
+async function hasPermission(): Promise<boolean> {
+  const { state } = await navigator.permissions.query({
+    name: 'notifications',
+  });
+  return state !== 'denied';
 }
 
 export function createPushService(noticeSource: NoticeSource): PushService {
   const tapHandlers = new Set<NoticeHandler>();
   let unsubscribeFromNotices: (() => void) | undefined;
 
-  function displayNotice(notice: Notice): void {
-    if (hasPermission()) {
+  async function displayNotice(notice: Notice): Promise<void> {
+    if (await hasPermission()) {
       showBanner(notice.title, notice.body, () =>
         tapHandlers.forEach(handler => handler(notice)),
       );
@@ -25,7 +28,7 @@ export function createPushService(noticeSource: NoticeSource): PushService {
   }
 
   return {
-    register: async () => hasPermission(),
+    register: hasPermission,
 
     onMessage(handler) {
       tapHandlers.add(handler);

@@ -7,7 +7,8 @@ export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 export const IPAD = { width: 1180, height: 820 };
 
-const ACTION_TIMEOUT_MS = 20_000;
+/** Ends a hung action. It is not a speed check, so it allows for a stalled machine. */
+const ACTION_TIMEOUT_MS = 60_000;
 const LOCALES = { en: 'en-GB', hu: 'hu-HU' };
 const IGNORED_MESSAGES = [
   // Chromium logs these for refused requests and lost connections, which tests cause on purpose.
@@ -110,7 +111,7 @@ export async function launchApp(
       await tapButton(day);
     },
 
-    /** Taps `sourceName`, and answers its picker with `{ name, mimeType, buffer }` files. */
+    /** Taps `sourceName`, and answers its picker with paths or `{ name, mimeType, buffer }` files. */
     async pickFiles(sourceName, files) {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
