@@ -47,7 +47,6 @@ const LABELS = [
   'BODY',
   'GYSZ',
   'SER',
-
   'SN',
   'NO',
   'NR',
@@ -75,17 +74,27 @@ export function removeBoxLabelFormat(serial: string): string {
 
 const REMARKS = /^N°|\(\D*\)/g;
 
-/**
- * Two serials are similar when their keys are equal: they differ only by
- * look-alike characters, leading zeros, punctuation or a label such as "S/N".
- * Edit distance is avoided on purpose, because serials are sequential and a
- * neighbouring number belongs to someone else's gear. `serial` must be normalised.
- */
-export function getSimilarityKey(serial: string): string {
+function toSimilarityKey(serial: string): string {
   const folded = foldLookalikes(
     removeBoxLabelFormat(serial).replace(REMARKS, ''),
   );
   return folded.replace(LEADING_LABELS_AND_ZEROS, '') || folded || serial;
+}
+
+/**
+ * Two serials are similar when they share a key: they differ only by
+ * look-alike characters, leading zeros, punctuation or a label such as "S/N".
+ * Edit distance is avoided on purpose, because serials are sequential and a
+ * neighbouring number belongs to someone else's gear. `serial` must be normalised.
+ */
+export function getSimilarityKeys(
+  serial: string,
+): [key: string] | [key: string, alternateKey: string] {
+  const key = toSimilarityKey(serial);
+  // A leading S is part of the serial, or a label: a barcode's data identifier or the S of "S/Nr".
+  return serial.startsWith('S')
+    ? [key, toSimilarityKey(serial.slice(1))]
+    : [key];
 }
 
 const PLACEHOLDER_WORDS = new Set([

@@ -2,7 +2,10 @@ import type { Category } from '@kitwarden/contract/categories';
 import type { CalendarDate } from '@kitwarden/contract/dates';
 import type { Item } from '@kitwarden/contract/items';
 import type { Currency } from '@kitwarden/contract/money';
-import { getSimilarityKey, normalizeSerial } from '@kitwarden/contract/serials';
+import {
+  getSimilarityKeys,
+  normalizeSerial,
+} from '@kitwarden/contract/serials';
 import type { ItemStatus } from '@kitwarden/contract/status';
 import { foldText } from '@kitwarden/contract/text';
 import { orderBy } from 'es-toolkit';
@@ -57,7 +60,7 @@ function getSearchEntry(item: Item): SearchEntry {
       sortName: foldText(item.name).replace(/\d+/g, digits =>
         digits.padStart(SORTED_DIGIT_COUNT, '0'),
       ),
-      similarityKeys: item.serials.map(getSimilarityKey),
+      similarityKeys: item.serials.flatMap(getSimilarityKeys),
     };
     searchEntries.set(item, entry);
   }
@@ -67,13 +70,13 @@ function getSearchEntry(item: Item): SearchEntry {
 function createQueryMatcher(query: string): (item: Item) => boolean {
   const words = query.split(/\s+/).map(foldSearchText);
   const serialPart = normalizeSerial(query);
-  const similarityKey = getSimilarityKey(serialPart);
+  const queryKeys = getSimilarityKeys(serialPart);
   return item => {
     const { text, similarityKeys } = getSearchEntry(item);
     return (
       words.every(word => text.includes(word)) ||
       item.serials.some(serial => serial.includes(serialPart)) ||
-      similarityKeys.includes(similarityKey)
+      queryKeys.some(key => similarityKeys.includes(key))
     );
   };
 }

@@ -1,6 +1,6 @@
 import type { CheckResult } from '@kitwarden/contract/flags';
-import { getSimilarityKey } from '@kitwarden/contract/serials';
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getSimilarityKeys } from '@kitwarden/contract/serials';
+import { desc, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
 import { omit, partition } from 'es-toolkit';
 import { assertNotSuspended } from '../accounts/profile';
 import type { UserContext } from '../context';
@@ -15,17 +15,29 @@ import { flagIndex } from './tables';
 
 const MAX_RESULTS = 200;
 
-// Equal serials share a similarity key too, so one index scan finds both kinds.
+// Equal serials share a similarity key too, so one look-up finds both kinds.
 // They sort first, so the limit can never turn "Flagged" into "Not flagged".
 const getCheckQuery = cachePreparedQuery(db => {
   const hit = buildHitSubquery(db);
+  const keys = [
+    sql.placeholder('similarityKey'),
+    sql.placeholder('alternateKey'),
+  ];
   return db
     .with(hit)
-    .select({ entry: omit(getTableColumns(flagIndex), ['similarityKey']) })
+    .select({
+      entry: omit(getTableColumns(flagIndex), [
+        'similarityKey',
+        'alternateKey',
+      ]),
+    })
     .from(hit)
     .leftJoin(
       flagIndex,
-      eq(flagIndex.similarityKey, sql.placeholder('similarityKey')),
+      or(
+        inArray(flagIndex.similarityKey, keys),
+        inArray(flagIndex.alternateKey, keys),
+      ),
     )
     .orderBy(
       desc(eq(flagIndex.serialNorm, sql.placeholder('serialNorm'))),
@@ -45,8 +57,12 @@ export async function checkSerial(
 ): Promise<CheckResult> {
   const { db, clock, user } = context;
   assertNotSuspended(user);
+  const [similarityKey, alternateKey = null] = getSimilarityKeys(
+    query.serialNorm,
+  );
   const rows = await getCheckQuery(db).execute({
-    similarityKey: getSimilarityKey(query.serialNorm),
+    similarityKey,
+    alternateKey,
     ...getHitValues('checks', user.id, clock.getNow()),
     ...query,
   });

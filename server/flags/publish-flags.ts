@@ -1,5 +1,5 @@
 import { normalizeManufacturer } from '@kitwarden/contract/manufacturers';
-import { getSimilarityKey } from '@kitwarden/contract/serials';
+import { getSimilarityKeys } from '@kitwarden/contract/serials';
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { isAnyOf } from '../db/columns';
 import { insertRows } from '../db/insert-rows';
@@ -45,12 +45,16 @@ export async function publishFlags(
 
   const flagIds = published.map(flag => flag.flagId);
   const entries = published.flatMap(({ serials: serialNorms, ...flag }) =>
-    serialNorms.map(serialNorm => ({
-      ...flag,
-      serialNorm,
-      similarityKey: getSimilarityKey(serialNorm),
-      manufacturerNorm: normalizeManufacturer(flag.manufacturer),
-    })),
+    serialNorms.map(serialNorm => {
+      const [similarityKey, alternateKey] = getSimilarityKeys(serialNorm);
+      return {
+        ...flag,
+        serialNorm,
+        similarityKey,
+        alternateKey,
+        manufacturerNorm: normalizeManufacturer(flag.manufacturer),
+      };
+    }),
   );
   await tx.db.delete(flagIndex).where(isAnyOf(flagIndex.flagId, flagIds));
   await insertRows(tx.db, flagIndex, entries);

@@ -2,7 +2,7 @@ import { CATEGORIES } from '@kitwarden/contract/categories';
 import { FLAG_TYPES } from '@kitwarden/contract/flags';
 import { MAX_LENGTH } from '@kitwarden/contract/limits';
 import type { Thread } from '@kitwarden/contract/threads';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -78,6 +78,8 @@ export const flagIndex = pgTable(
       .references(() => flags.id, { onDelete: 'cascade' }),
     serialNorm: text().notNull(),
     similarityKey: text().notNull(),
+    /** The second key of `getSimilarityKeys`, which few serials have. */
+    alternateKey: text(),
     manufacturerNorm: text().notNull(),
     category: text({ enum: CATEGORIES }).notNull(),
     manufacturer: text().notNull(),
@@ -89,5 +91,6 @@ export const flagIndex = pgTable(
   table => [
     primaryKey({ columns: [table.flagId, table.serialNorm] }),
     index().on(table.similarityKey),
+    index().on(table.alternateKey).where(isNotNull(table.alternateKey)),
   ],
 );

@@ -57,6 +57,7 @@ CREATE TABLE "flag_index" (
 	"flag_id" uuid NOT NULL,
 	"serial_norm" text NOT NULL,
 	"similarity_key" text NOT NULL,
+	"alternate_key" text,
 	"manufacturer_norm" text NOT NULL,
 	"category" text NOT NULL,
 	"manufacturer" text NOT NULL,
@@ -323,6 +324,7 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_item_id_index" ON "files" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "flag_index_similarity_key_index" ON "flag_index" USING btree ("similarity_key");--> statement-breakpoint
+CREATE INDEX "flag_index_alternate_key_index" ON "flag_index" USING btree ("alternate_key") WHERE "flag_index"."alternate_key" is not null;--> statement-breakpoint
 CREATE INDEX "flags_incident_id_index" ON "flags" USING btree ("incident_id");--> statement-breakpoint
 CREATE INDEX "flags_item_id_index" ON "flags" USING btree ("item_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "flags_one_active_per_item" ON "flags" USING btree ("item_id") WHERE "flags"."active";--> statement-breakpoint

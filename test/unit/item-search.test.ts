@@ -38,6 +38,7 @@ test.each([
   ['ntg5 rode', ['boom mic']],
   ['ab-12 34', ['Állvány']],
   ['S/N 3O21OOO45O', ['Derítő']],
+  ['SCR0481127', ['boom mic']],
   ['ntg-5', ['boom mic']],
   ['tripod', []],
   ['  ', ['Állvány', 'Derítő', 'boom mic']],

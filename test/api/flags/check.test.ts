@@ -98,6 +98,35 @@ for (const typedSerial of [
   });
 }
 
+for (const [flaggedSerial, typedSerial] of [
+  ['SDMPX41K7JF8J', 'DMPX41K7JF8J'],
+  ['DMPX42K7JF8J', 'SDMPX42K7JF8J'],
+  ['S/Nr. 0073610944', '73610944'],
+  ['73610955', 'S/Nr. 73610955'],
+  ['S73610966', 'S/Nr. 73610966'],
+  ['S73610977', '573610977'],
+]) {
+  test(`${typedSerial} is similar to the flagged ${flaggedSerial}`, async ({
+    owner,
+    checker,
+  }) => {
+    const { flag } = await createFlaggedItem(owner, {
+      serials: [flaggedSerial],
+    });
+
+    expect(await checkSerial(checker, typedSerial)).toMatchObject({
+      flagged: false,
+      similar: [{ flagId: flag.id }],
+    });
+  });
+}
+
+test('a leading 5 is a digit and never a label', async ({ owner, checker }) => {
+  await createFlaggedItem(owner, { serials: ['573610988'] });
+
+  expect((await checkSerial(checker, '73610988')).similar).toEqual([]);
+});
+
 test('a neighbouring number is never shown', async ({ owner, checker }) => {
   await createFlaggedItem(owner, { serials: ['48217730'] });
 
