@@ -38,6 +38,7 @@ export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PIXELS = 2048;
 
+export const MAX_NOTICES_PER_CLAIM = 50;
 export const MAX_CHECKS_PER_HOUR = 30;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

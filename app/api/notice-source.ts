@@ -15,12 +15,17 @@ export function subscribeToNotices(
       noticeRoutes.claimNotices,
       {},
     );
-    notices.forEach(handler);
+    if (notices.length > 0) {
+      notices.forEach(handler);
+      await api.callRoute(noticeRoutes.acknowledgeNotices, {
+        body: { ids: notices.map(notice => notice.id) },
+      });
+    }
     if (more) {
       await claimNotices();
     }
   }
-  // A failure loses nothing: the server mails whatever stays unclaimed.
+  // A failure loses nothing: the server mails whatever stays unacknowledged.
   function startClaiming(): void {
     claimNotices().catch(noop);
   }

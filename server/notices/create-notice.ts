@@ -6,7 +6,7 @@ import { publishAfterCommit, type Transaction } from '../db/transaction';
 import { enqueueJob } from '../jobs/enqueue-job';
 import { notices } from './tables';
 
-/** How long an open app has to claim a notice before it is mailed. */
+/** How long an open app has to acknowledge a notice before it is mailed. */
 const MAIL_DELAY_SECONDS = 30;
 
 /** Stores a notice with the change that caused it, unless the user switched them off. */

@@ -1,6 +1,7 @@
+import { MAX_NOTICES_PER_CLAIM } from '@kitwarden/contract/limits';
 import type { Notice } from '@kitwarden/contract/notices';
 import type { Language } from '@kitwarden/contract/users';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import type { ServerContext, UserContext } from '../context';
@@ -8,8 +9,6 @@ import { isAnyOf } from '../db/columns';
 import type { Queryable } from '../db/connection';
 import { TEXTS } from '../i18n/texts';
 import { type NoticeRow, notices } from './tables';
-
-const MAX_NOTICES_PER_CLAIM = 50;
 
 const senders = alias(users, 'senders');
 
@@ -61,7 +60,23 @@ export function claimNotices({
   });
 }
 
-/** Mails a notice that no app has claimed. If SMTP fails, it stays pending and the job is retried. */
+export async function acknowledgeNotices(
+  { db, user }: UserContext,
+  noticeIds: string[],
+): Promise<void> {
+  await db
+    .update(notices)
+    .set({ state: 'acknowledged' })
+    .where(
+      and(
+        eq(notices.userId, user.id),
+        eq(notices.state, 'claimed'),
+        isAnyOf(notices.id, noticeIds),
+      ),
+    );
+}
+
+/** Mails a notice that no app has acknowledged. If SMTP fails, its state is rolled back and the job is retried. */
 export function mailNotice(
   { db: pool, mailer }: ServerContext,
   noticeId: string,
@@ -72,7 +87,12 @@ export function mailNotice(
       .from(notices)
       .innerJoin(users, eq(users.id, notices.userId))
       .leftJoin(senders, eq(senders.id, notices.senderId))
-      .where(and(eq(notices.id, noticeId), eq(notices.state, 'pending')))
+      .where(
+        and(
+          eq(notices.id, noticeId),
+          inArray(notices.state, ['pending', 'claimed']),
+        ),
+      )
       .for('update', { of: notices });
     if (!row) {
       return;

@@ -13,8 +13,10 @@ export const notices = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     kind: text({ enum: NOTICE_KINDS }).notNull(),
-    /** A notice leaves `pending` once, which is why it is sent once. */
-    state: text({ enum: ['pending', 'claimed', 'mailed', 'suppressed'] })
+    /** The last three are final. `claimed` is not, because the claim's response can be lost. */
+    state: text({
+      enum: ['pending', 'claimed', 'acknowledged', 'mailed', 'suppressed'],
+    })
       .notNull()
       .default('pending'),
     threadId: uuid().references(() => threads.id, { onDelete: 'cascade' }),

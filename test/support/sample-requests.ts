@@ -144,6 +144,7 @@ export async function buildSampleInput(route, records) {
     'POST /transfers/preview': codeInput,
     'POST /transfers/accept': codeInput,
     'POST /transfers/decline': codeInput,
+    'POST /notices/acknowledge': { body: { ids: [randomUUID()] } },
     'POST /photo-readings': { file: await createJpeg(64, 48) },
     'POST /imports/preview': csvInput,
     'POST /imports': csvInput,

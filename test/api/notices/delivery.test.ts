@@ -1,4 +1,5 @@
 import { accountRoutes } from '@kitwarden/contract/routes/accounts';
+import { noticeRoutes } from '@kitwarden/contract/routes/notices';
 import { transferRoutes } from '@kitwarden/contract/routes/transfers';
 import { runConcurrently } from '../../support/concurrency';
 import { createItem } from '../../support/gear';
@@ -14,6 +15,12 @@ import { createOfferedItem, transferItem } from '../../support/transfers';
 
 function updateProfile(user, body) {
   return user.callRoute(accountRoutes.updateUser, { body });
+}
+
+function acknowledgeNotices(user, notices) {
+  return user.callRoute(noticeRoutes.acknowledgeNotices, {
+    body: { ids: notices.map(notice => notice.id) },
+  });
 }
 
 async function deliverMails(server, user) {
@@ -76,12 +83,55 @@ test('an open app has 30 seconds to claim a notice', async ({
   ).toEqual([{ task_identifier: 'mailNotice', delay: '00:00:30' }]);
 });
 
-test('a claimed notice is not mailed', async ({ server, owner, checker }) => {
+test('an acknowledged notice is not mailed', async ({
+  server,
+  owner,
+  checker,
+}) => {
+  await createThread(owner, checker);
+
+  await acknowledgeNotices(owner, await claimNotices(owner));
+
+  expect(await deliverMails(server, owner)).toEqual([]);
+});
+
+test('a notice is mailed when the response to its claim is lost', async ({
+  server,
+  owner,
+  checker,
+}) => {
   await createThread(owner, checker);
 
   await claimNotices(owner);
 
-  expect(await deliverMails(server, owner)).toEqual([]);
+  expect(await deliverMails(server, owner)).toHaveLength(1);
+});
+
+test("a user cannot acknowledge another user's notice", async ({
+  server,
+  owner,
+  checker,
+}) => {
+  await createThread(owner, checker);
+
+  await acknowledgeNotices(checker, await claimNotices(owner));
+
+  expect(await deliverMails(server, owner)).toHaveLength(1);
+});
+
+test('a late acknowledgement does not let an unread thread be mailed again', async ({
+  server,
+  owner,
+  checker,
+}) => {
+  const { thread } = await createThread(owner, checker);
+  const notices = await claimNotices(owner);
+  await server.runJobs();
+
+  await acknowledgeNotices(owner, notices);
+  await sendMessage(checker, thread);
+
+  expect(await deliverMails(server, owner)).toHaveLength(1);
 });
 
 test('a message that has been read is not mailed', async ({
