@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { itemRoutes } from '@kitwarden/contract/routes/items';
 import {
   checkSerial,
   createItem,
+  createKit,
   flagItem,
   getDateFromToday,
   lendItem,
@@ -11,16 +10,13 @@ import {
 import { expect, test } from './support/app-fixtures';
 import { readPdfText, tapInSheet } from './support/flows';
 
-async function createKit(owner, itemCount) {
+async function createKitItems(owner, itemCount) {
   const items = await Promise.all(
     Array.from({ length: itemCount }, (_, index) =>
       createItem(owner, { name: `Item ${index + 1}.` }),
     ),
   );
-  await owner.callRoute(itemRoutes.saveKit, {
-    params: { id: randomUUID() },
-    body: { name: 'Wedding bag', addItemIds: items.map(item => item.id) },
-  });
+  await createKit(owner, items);
   return items;
 }
 
@@ -39,7 +35,7 @@ test('a kit of 14 is reported and its proof pack shared within eight taps', asyn
   checker,
   openApp,
 }) => {
-  const items = await createKit(owner, 14);
+  const items = await createKitItems(owner, 14);
   const app = await openApp(owner);
   const tapCounter = await app.page.evaluateHandle(() => {
     const counter = { count: 0 };
@@ -64,7 +60,7 @@ test('a report whose response was lost can be sent again safely', async ({
   owner,
   openApp,
 }) => {
-  await createKit(owner, 14);
+  await createKitItems(owner, 14);
   const app = await openApp(owner);
   await app.loseNextResponse('PUT', '**/incidents/*');
   await chooseKitAction(app, 'Mark lost/stolen');
@@ -82,7 +78,7 @@ test('the report says beforehand which items it leaves out', async ({
   owner,
   openApp,
 }) => {
-  const [firstItem] = await createKit(owner, 3);
+  const [firstItem] = await createKitItems(owner, 3);
   await flagItem(owner, firstItem, { type: 'lost' });
   const app = await openApp(owner);
 
@@ -94,11 +90,26 @@ test('the report says beforehand which items it leaves out', async ({
   await expect(app.getButton('Report 2 items')).toBeVisible();
 });
 
+test('an item that another device lends is left out of an open Loan sheet', async ({
+  owner,
+  openApp,
+}) => {
+  const [firstItem] = await createKitItems(owner, 3);
+  const app = await openApp(owner);
+  await chooseKitAction(app, 'Lend');
+  await app.getButton('Lend 3 items').waitFor();
+
+  await lendItem(owner, firstItem);
+
+  await expect(app.getButton('Lend 2 items')).toBeVisible();
+  await expect(app.getText('These cannot be lent now')).toBeVisible();
+});
+
 test('an item that is not missing can be left out of a kit’s report', async ({
   owner,
   openApp,
 }) => {
-  const [lentItem] = await createKit(owner, 2);
+  const [lentItem] = await createKitItems(owner, 2);
   await lendItem(owner, lentItem);
   const app = await openApp(owner);
   await chooseKitAction(app, 'Mark lost/stolen');
@@ -115,7 +126,7 @@ test('a police reference added later reaches every item of the report', async ({
   owner,
   openApp,
 }) => {
-  const items = await createKit(owner, 2);
+  const items = await createKitItems(owner, 2);
   await flagItem(owner, items[0], { itemIds: items.map(item => item.id) });
   const app = await openApp(owner);
   await app.tapRow('Item 1.');
@@ -135,7 +146,7 @@ test('a reported kit can be recovered in one step', async ({
   owner,
   openApp,
 }) => {
-  const items = await createKit(owner, 2);
+  const items = await createKitItems(owner, 2);
   await flagItem(owner, items[0], { itemIds: items.map(item => item.id) });
   const app = await openApp(owner);
 
@@ -150,7 +161,7 @@ test('a kit can be lent and returned in one step each', async ({
   owner,
   openApp,
 }) => {
-  await createKit(owner, 2);
+  await createKitItems(owner, 2);
   const app = await openApp(owner);
 
   await chooseKitAction(app, 'Lend');
@@ -189,7 +200,7 @@ test('the overview leads to the items that need attention', async ({
   owner,
   openApp,
 }) => {
-  const [lentItem] = await createKit(owner, 2);
+  const [lentItem] = await createKitItems(owner, 2);
   await lendItem(owner, lentItem, { due: getDateFromToday(-3) });
   const app = await openApp(owner);
 

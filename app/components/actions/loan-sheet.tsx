@@ -1,5 +1,4 @@
 import { pickChangedFields } from '@kitwarden/contract/changed-fields';
-import type { Item } from '@kitwarden/contract/items';
 import {
   completeLoanSchema,
   findOpenLoan,
@@ -8,13 +7,13 @@ import {
   type LoanFields,
 } from '@kitwarden/contract/loans';
 import { partition } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateId } from 'uuid';
 import type { Change } from '../../gear/change';
 import { useValidatedForm } from '../../hooks/use-validated-form';
-import { useAccount } from '../../store/account-context';
+import { useAccount, useItems } from '../../store/account-context';
 import { useToday } from '../../store/today-store';
 import { SwitchRow } from '../common/switch-row';
 import { DateField } from '../forms/date-field';
@@ -24,19 +23,25 @@ import { useSheet } from '../sheets/sheet-context';
 import { ItemListCallout } from './item-list-callout';
 
 interface LoanSheetProps {
-  items: Item[];
+  itemIds: string[];
   /** A loan of the only item, to edit. Without it, each item gets a new loan. */
   loan?: Loan;
 }
 
-export function LoanSheet({ items, loan }: LoanSheetProps): ReactElement {
+export function LoanSheet({ itemIds, loan }: LoanSheetProps): ReactElement {
   const { t } = useTranslation();
   const { close } = useSheet();
   const { saveChanges } = useAccount();
   const today = useToday();
+  const items = useItems(itemIds);
+  // Saving makes these lent, which must not list them as excluded while the sheet closes.
+  const [submittedIds, setSubmittedIds] = useState<string[]>([]);
   const [includedItems, excludedItems] = partition(
     items,
-    item => loan !== undefined || item.status === 'active',
+    item =>
+      loan !== undefined ||
+      item.status === 'active' ||
+      submittedIds.includes(item.id),
   );
 
   function toChange(itemId: string, fields: LoanFields): Change {
@@ -54,7 +59,9 @@ export function LoanSheet({ items, loan }: LoanSheetProps): ReactElement {
     completeLoanSchema,
     loan ?? { ...LOAN_DEFAULTS, borrowerName: '', start: today },
     async fields => {
-      await saveChanges(includedItems.map(item => toChange(item.id, fields)));
+      const includedIds = includedItems.map(item => item.id);
+      setSubmittedIds(includedIds);
+      await saveChanges(includedIds.map(itemId => toChange(itemId, fields)));
       close();
     },
   );
@@ -73,6 +80,7 @@ export function LoanSheet({ items, loan }: LoanSheetProps): ReactElement {
           ? t('common.save')
           : t('loans.lendItems', { count: includedItems.length })
       }
+      disabled={includedItems.length === 0}
     >
       <ItemListCallout message={t('loans.excluded')} items={excludedItems} />
       <TextField

@@ -45,7 +45,7 @@ export function useBulkMenus(): BulkMenus {
       items.some(item => item.status === 'active') && {
         icon: 'handshake',
         label: t('loans.lend'),
-        onSelect: () => openSheet(<LoanSheet items={items} />),
+        onSelect: () => openSheet(<LoanSheet itemIds={itemIds} />),
       },
       items.some(item => findOpenLoan(item.loans)) && {
         icon: 'rotate-left',

@@ -94,7 +94,7 @@ export function ActionBar({ item }: { item: Item }): ReactElement {
             icon="handshake"
             label={t('item.actions.lend')}
             disabled={restriction !== null}
-            onPress={() => openSheet(<LoanSheet items={[item]} />)}
+            onPress={() => openSheet(<LoanSheet itemIds={[itemId]} />)}
           />
         )}
         {item.flag ? (

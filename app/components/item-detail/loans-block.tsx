@@ -22,7 +22,7 @@ function LoanRow({ item, loan }: { item: Item; loan: Loan }): ReactElement {
     detail: loan.contactNote,
     onPress:
       getEditError(item) === null
-        ? () => openSheet(<LoanSheet items={[item]} loan={loan} />)
+        ? () => openSheet(<LoanSheet itemIds={[item.id]} loan={loan} />)
         : undefined,
   };
 
