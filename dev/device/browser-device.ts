@@ -10,8 +10,9 @@ import { shareSheet } from './share-sheet';
 import { tokenStorage } from './token-storage';
 
 export async function createBrowserDevice(): Promise<Device> {
+  const storage = await loadKeyValueStorage();
   return {
-    storage: await loadKeyValueStorage(),
+    storage,
     tokenStorage,
     files: fileStorage,
     filePicker,
@@ -28,6 +29,6 @@ export async function createBrowserDevice(): Promise<Device> {
       document.documentElement.style.colorScheme =
         mode === 'system' ? 'light dark' : mode;
     },
-    createPushService,
+    createPushService: noticeSource => createPushService(noticeSource, storage),
   };
 }
