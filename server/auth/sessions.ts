@@ -3,7 +3,7 @@ import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { type UserRow, users } from '../accounts/tables';
 import type { UserContext } from '../context';
 import { batchLookups } from '../db/batch-lookups';
-import { isAnyOf } from '../db/columns';
+import { isInShortList } from '../db/columns';
 import type { Queryable } from '../db/connection';
 import { cachePreparedQuery } from '../db/prepared-query';
 import { runIdempotently, type Transaction } from '../db/transaction';
@@ -23,7 +23,7 @@ const getSessionLookup = cachePreparedQuery(db => {
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(isAnyOf(sessions.tokenHash, sql.placeholder('tokenHashes')))
+    .where(isInShortList(sessions.tokenHash, sql.placeholder('tokenHashes')))
     .prepare('find_sessions');
   return batchLookups(async tokenHashes => {
     const rows = await query.execute({ tokenHashes });

@@ -20,3 +20,12 @@ export function isAnyOf(
 ): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
+
+/**
+ * `isAnyOf` for a prepared query that gets few values. The subquery hides their
+ * count from PostgreSQL, which would otherwise plan every execution again.
+ */
+export function isInShortList(column: AnyPgColumn, values: Placeholder): SQL {
+  const arrayType = sql.raw(`${column.getSQLType()}[]`);
+  return sql`${column} = any((select ${values}::${arrayType})::${arrayType})`;
+}

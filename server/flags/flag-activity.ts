@@ -2,7 +2,7 @@ import type { FlagActivity } from '@kitwarden/contract/flags';
 import { and, eq, isNull, lte, ne, or, sql } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import type { ServerContext, UserContext } from '../context';
-import { isAnyOf } from '../db/columns';
+import { isInShortList } from '../db/columns';
 import { cachePreparedQuery } from '../db/prepared-query';
 import { runTransaction } from '../db/transaction';
 import { requireFound } from '../http/api-error';
@@ -23,7 +23,7 @@ const getCountQuery = cachePreparedQuery(db =>
     .innerJoin(users, eq(users.id, incidents.ownerId))
     .where(
       and(
-        isAnyOf(flags.id, sql.placeholder('flagIds')),
+        isInShortList(flags.id, sql.placeholder('flagIds')),
         eq(incidents.id, flags.incidentId),
         ne(users.id, sql.placeholder('checkerId')),
       ),
