@@ -14,6 +14,10 @@ module.exports = {
   displayName: 'ios',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  // Metro's entry point. With `main`, the gesture handler's imports load a second copy.
+  moduleNameMapper: {
+    '^react-native-reanimated$': 'react-native-reanimated/src',
+  },
   rootDir: '../..',
   roots: ['<rootDir>/test/ios'],
   setupFilesAfterEnv: ['<rootDir>/test/ios/setup.ts'],
